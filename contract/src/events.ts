@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { line } from './fields';
+import { limits } from './limits';
+
+function degrees(label: string, max: number) {
+  const error = `${label} must be a number from -${max} to ${max}.`;
+  return z.number({ error }).min(-max, { error }).max(max, { error });
+}
+export const latitude = degrees('Latitude', 90);
+export const longitude = degrees('Longitude', 180);
+
+const instantError = 'Give a time in ISO 8601 with Z or an offset, such as 2030-12-14T14:00:00Z.';
+export const instant = z.union(
+  [
+    z.iso.datetime({ offset: true, error: instantError }),
+    z.iso.datetime({ offset: true, precision: -1, error: instantError }),
+  ],
+  { error: instantError },
+);
+
+const wallClockError = 'Give a date and time on the wedding’s clock, such as 2030-12-14T19:30.';
+const wallClock = z.string({ error: wallClockError }).regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/, wallClockError);
+
+export const eventDetails = z.object({
+  name: line('Name', limits.title),
+  venueName: line('Venue', limits.title),
+  address: line('Address', limits.address),
+  diningEnabled: z.boolean({ error: 'Dining must be true or false.' }),
+});
+
+/** Each time is written as an instant or on the wedding's clock. */
+export const newEvent = eventDetails.extend({
+  lat: latitude.nullish(),
+  lon: longitude.nullish(),
+  startsAt: instant.optional(),
+  endsAt: instant.optional(),
+  localStart: wallClock.optional(),
+  localEnd: wallClock.optional(),
+});
+export type NewEvent = z.infer<typeof newEvent>;
+
+export const eventChanges = newEvent.partial();
+export type EventChanges = z.infer<typeof eventChanges>;
+
+export const weddingEvent = z.object({
+  id: z.string(),
+  weddingId: z.string(),
+  name: z.string(),
+  venueName: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  localStart: z.string(),
+  localEnd: z.string(),
+  diningEnabled: z.boolean(),
+});
+export type WeddingEvent = z.infer<typeof weddingEvent>;
+
+export const takesRequests = (event: Pick<WeddingEvent, 'diningEnabled' | 'endsAt'>, now: number) =>
+  event.diningEnabled && Date.parse(event.endsAt) > now;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const notice = z.object({
+  id: z.string(),
+  weddingId: z.string(),
+  kind: z.enum(['requested', 'confirmed', 'rejected', 'moved', 'cancelled', 'event_deleted']),
+  text: z.string(),
+  reservationId: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Notice = z.infer<typeof notice>;
+
+/** The first message on `/live`. Without `signals` the socket carries notices and nothing else. */
+export const liveHello = z.object({ token: z.string(), signals: z.boolean().optional() });
+export type LiveHello = z.infer<typeof liveHello>;
+
+export type Topic = 'weddings' | 'members' | 'events' | 'tables' | 'reservations';
+
+/** Signals are not stored and carry no data. `changed` names what is worth reading again. */
+export type LiveSignal = { signal: 'ready' } | { signal: 'pong' } | { signal: 'changed'; topic: Topic };
+
+export const livePing = 'ping';
+
+export const liveCloseCodes = { signedOut: 4401, noHello: 4408, tooManyTries: 4429, tryAgain: 1013 } as const;

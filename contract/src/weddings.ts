@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { contact } from './accounts';
+import { line } from './fields';
+import { limits } from './limits';
+import { plainDigits } from './phone';
+
+/** No 0, O, 1 or I, which read alike on a printed card. */
+export const joinCodeAlphabet = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+export const role = z.enum(['guest', 'manager'], { error: 'Role must be guest or manager.' });
+export type Role = z.infer<typeof role>;
+
+export const newWedding = z.object({
+  title: line('Title', limits.title),
+  timezone: line('Timezone', limits.title),
+});
+export type NewWedding = z.infer<typeof newWedding>;
+
+const codeError = `A join code has ${limits.joinCodeLength} letters and digits.`;
+
+export const joinRequest = z.object({
+  code: z
+    .string({ error: codeError })
+    .overwrite((typed) => plainDigits(typed).replace(/[ -]/g, '').toUpperCase())
+    .regex(new RegExp(`^[A-Z0-9]{${limits.joinCodeLength}}$`), codeError),
+});
+
+export const wedding = z.object({
+  id: z.string(),
+  title: z.string(),
+  timezone: z.string(),
+  role,
+  joinCode: z.string().optional(),
+});
+export type Wedding = z.infer<typeof wedding>;
+
+export const member = contact.extend({ userId: z.string(), role });
+export type Member = z.infer<typeof member>;
+
+export const timezoneChoice = z.object({ name: z.string(), places: z.string() });
+export type TimezoneChoice = z.infer<typeof timezoneChoice>;

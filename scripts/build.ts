@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+import { run } from './run';
+
+const notSource = /^(\.|node_modules$|test$|android$|ios$)/;
+
+const filesUnder = (path: string): string[] =>
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .filter((name) => !notSource.test(name))
+        .flatMap((name) => filesUnder(join(path, name)))
+    : [path];
+
+/** Builds dist/`name` unless it was last built from these same inputs. */
+async function refresh(name: string, inputs: string[], make: (folder: string) => unknown) {
+  const digest = createHash('sha256');
+  for (const file of [...inputs, 'contract/src', 'package.json', 'package-lock.json', 'scripts'].flatMap(
+    filesUnder,
+  )) {
+    digest.update(file).update(readFileSync(file));
+  }
+  const stamp = digest.digest('hex');
+  const folder = join('dist', name);
+  const stampFile = `${folder}.stamp`;
+  if (existsSync(folder) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+
+  console.log(`Building the ${name} part.`);
+  for (const stale of [stampFile, folder]) rmSync(stale, { recursive: true, force: true });
+  await make(folder);
+  writeFileSync(stampFile, stamp);
+}
+
+await refresh('server', ['server/src'], (outdir) =>
+  build({
+    entryPoints: ['server/src/main.ts'],
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+  }),
+);
+
+await refresh('web', ['app'], (folder) => {
+  run(`npx expo export --platform web --output-dir ../${folder}`, 'app');
+  for (const file of filesUnder(folder).filter((path) => /\.(js|css|html|json|ico)$/.test(path))) {
+    const bytes = readFileSync(file);
+    // Both, because browsers accept Brotli only over HTTPS.
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+  }
+});
