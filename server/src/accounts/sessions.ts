@@ -1,0 +1,29 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Queries, Transaction } from '../platform/database';
+import { now } from '../platform/stamps';
+
+// A token is 256 random bits, so a fast hash protects it as well as a slow one would.
+const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export async function startSession(db: Queries, userId: string) {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashOf(token), userId, createdAt: now() })
+    .execute();
+  return token;
+}
+
+export const findSession = (db: Queries, token: string) =>
+  db
+    .selectFrom('sessions')
+    .select(['userId', 'tokenHash'])
+    .where('tokenHash', '=', hashOf(token))
+    .executeTakeFirst();
+
+/** Ends one session, or all of the user's, and closes their live connections. */
+export async function endSessions({ db, announce }: Transaction, userId: string, tokenHash?: string) {
+  const all = db.deleteFrom('sessions').where('userId', '=', userId);
+  await (tokenHash ? all.where('tokenHash', '=', tokenHash) : all).execute();
+  announce({ type: 'signedOut', userId, tokenHash });
+}

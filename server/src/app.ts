@@ -1,0 +1,93 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { limits } from '@wedding/contract';
+import { fastify, LogController } from 'fastify';
+import { accountRoutes } from './accounts/routes';
+import { reservationRoutes } from './dining/reservationRoutes';
+import { tableRoutes } from './dining/tableRoutes';
+import { eventRoutes } from './events/routes';
+import { answerErrors } from './http/errors';
+import { healthRoutes } from './http/health';
+import { speakJson } from './http/json';
+import { describeRoutes } from './http/openApi';
+import { requireSignIn } from './http/signIn';
+import { webBuild } from './http/webBuild';
+import { noticeRoutes } from './notices/routes';
+import type { Database } from './platform/database';
+import { Refusal } from './platform/refusal';
+import type { Settings } from './platform/settings';
+import { weddingRoutes } from './weddings/routes';
+
+const features = [
+  healthRoutes,
+  accountRoutes,
+  weddingRoutes,
+  eventRoutes,
+  tableRoutes,
+  reservationRoutes,
+  noticeRoutes,
+];
+
+interface Parts {
+  database: Database;
+  settings: Settings;
+  /** The folder of the app's web build. Without it, only the API is served. */
+  webRoot?: string;
+}
+
+export async function buildApp({ database, settings, webRoot }: Parts) {
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    frameworkErrors: answerErrors(database),
+  });
+
+  speakJson(app);
+  app.setErrorHandler(answerErrors(database));
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', { message: 'There is nothing at this address.' });
+  });
+
+  app.addHook('onResponse', (request, reply, done) => {
+    // Polls would drown everything else. The route's pattern is logged, never its values.
+    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
+    const { method, userId, ip, routeOptions } = request;
+    const ms = Math.round(reply.elapsedTime);
+    request.log[level](
+      { method, route: routeOptions.url, status: reply.statusCode, ms, userId, ip },
+      'request',
+    );
+    done();
+  });
+
+  await app.register(helmet, {
+    // Guests may reach the server over plain HTTP; a TLS proxy adds its own policy.
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+      },
+    },
+  });
+  // Any origin may call: the token travels in a header, so no page can borrow a visitor's session.
+  await app.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await app.register(compress, { encodings: ['gzip'], threshold: 16_384, globalDecompression: false });
+
+  if (webRoot) await app.register(webBuild, { root: webRoot });
+
+  await app.register(async (api) => {
+    await requireSignIn(api, database, settings.RATE_LIMIT);
+    await describeRoutes(api);
+    for (const routes of features) await api.register(routes, { database });
+  });
+
+  return app;
+}

@@ -1,0 +1,80 @@
+import {
+  fits,
+  stillApplies,
+  transitionOf,
+  type CancelCause,
+  type Reservation,
+  type ReservationCommand,
+} from '@wedding/contract';
+import type { Database } from '../platform/database';
+import { found, Refusal } from '../platform/refusal';
+import { requireManager } from '../weddings/access';
+import { changeWedding, type WeddingChange } from '../weddings/lock';
+import { recordStep } from './history';
+import { replay, type WriteKey } from './idempotency';
+import { findTable, readReservation } from './queries';
+import { tellOfStep } from './telling';
+
+/** The only code that changes a reservation's status or table, so the two checks hold on every path. */
+export async function applyCommand(
+  change: WeddingChange,
+  current: Reservation,
+  command: ReservationCommand,
+  { key, cancelCause = 'guest' }: { key?: WriteKey; cancelCause?: CancelCause },
+) {
+  const { db } = change;
+  if (!stillApplies(command, current)) throw new Refusal('already_decided', { reservation: current });
+
+  const tableId = 'tableId' in command ? command.tableId : null;
+  if (tableId) {
+    const table = await findTable(db, current.eventId, tableId);
+    if (!table) throw new Refusal('wrong_table');
+    if (!fits(current.partySize, table)) throw new Refusal('not_enough_seats');
+  }
+
+  await db
+    .updateTable('reservations')
+    .set({
+      status: transitionOf(command).to,
+      tableId,
+      rejectReason: (command.action === 'reject' && command.reason) || null,
+      ...(command.action === 'cancel' ? { cancelCause } : { decidedBy: change.actorId }),
+      rev: change.wedding.rev,
+      updatedAt: change.at,
+    })
+    .where('id', '=', current.id)
+    .execute();
+
+  const after = await readReservation(db, current.id);
+  await recordStep(change, command.action, after, key);
+  return after;
+}
+
+export async function decide(
+  database: Database,
+  userId: string,
+  id: string,
+  command: ReservationCommand,
+  key?: WriteKey,
+) {
+  const { weddingId, guestId } = found(
+    await database.read
+      .selectFrom('reservations')
+      .select(['weddingId', 'guestId'])
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+
+  return changeWedding(database, { userId, weddingId }, 'member', async (change, role) => {
+    if (transitionOf(command).by === 'manager') requireManager(role);
+    else if (guestId !== userId)
+      throw new Refusal('not_yours', { message: 'Only its guest can cancel a request.' });
+
+    const repeated = await replay(change, key);
+    if (repeated) return repeated;
+
+    const after = await applyCommand(change, await readReservation(change.db, id), command, { key });
+    await tellOfStep(change, command.action, after);
+    return after;
+  });
+}

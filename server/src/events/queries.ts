@@ -1,0 +1,13 @@
+import type { Queries } from '../platform/database';
+import { found } from '../platform/refusal';
+
+/** The wedding is part of the lookup, so that a role in one wedding opens nothing in another. */
+export const readEvent = async (db: Queries, weddingId: string, eventId: string) =>
+  found(
+    await db
+      .selectFrom('events')
+      .selectAll()
+      .where('id', '=', eventId)
+      .where('weddingId', '=', weddingId)
+      .executeTakeFirst(),
+  );

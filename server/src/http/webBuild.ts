@@ -1,0 +1,19 @@
+import { extname } from 'node:path';
+import staticFiles from '@fastify/static';
+import type { FastifyPluginAsync } from 'fastify';
+
+const hashedName = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz|\.br)?$/;
+
+export const webBuild: FastifyPluginAsync<{ root: string }> = async (app, { root }) => {
+  await app.register(staticFiles, { root, serve: false, preCompressed: true, cacheControl: false });
+
+  for (const path of ['/', '/app']) app.get(path, (_request, reply) => reply.redirect('/app/'));
+
+  app.get<{ Params: { '*': string } }>('/app/*', { compress: false }, (request, reply) => {
+    const path = request.params['*'];
+    // An address with no file ending is one of the app's screens.
+    const file = extname(path) ? path : 'index.html';
+    const caching = hashedName.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    return reply.header('cache-control', caching).sendFile(file);
+  });
+};

@@ -1,0 +1,28 @@
+import { limits, type Notice } from '@wedding/contract';
+import { chunks, rowsPerStatement, type Database, type Queries } from '../platform/database';
+import { toPage } from '../platform/paging';
+import { newId } from '../platform/stamps';
+import type { WeddingChange } from '../weddings/lock';
+
+export type Draft = Pick<Notice, 'kind' | 'text' | 'reservationId'> & { userId: string };
+
+/** Stored in the transaction of the change that they tell of, so there is never one without the other. */
+export async function storeNotices({ db, announce, wedding, at }: WeddingChange, drafts: Draft[]) {
+  const notices = drafts.map((draft) => ({ ...draft, id: newId(), weddingId: wedding.id, createdAt: at }));
+  for (const chunk of chunks(notices, rowsPerStatement))
+    await db.insertInto('notices').values(chunk).execute();
+  for (const { id, userId } of notices) announce({ type: 'notice', userId, noticeId: id });
+}
+
+export const readNotices = (db: Queries, ids: string[]) =>
+  db.selectFrom('notices').selectAll().where('id', 'in', ids).orderBy('id').execute();
+
+export async function listNotices({ read }: Database, userId: string, cursor?: string) {
+  let query = read.selectFrom('notices').selectAll().where('userId', '=', userId);
+  if (cursor) query = query.where('id', '<', cursor);
+  const rows = await query
+    .orderBy('id', 'desc')
+    .limit(limits.noticesPerPage + 1)
+    .execute();
+  return toPage(rows, limits.noticesPerPage);
+}

@@ -1,0 +1,40 @@
+import type { EventEmitter } from 'node:events';
+import type { Topic } from '@wedding/contract';
+import type { Kysely } from 'kysely';
+import type { Schema } from './schema';
+
+export type Queries = Kysely<Schema>;
+
+/** What a committed write tells every server process. Ids only: PostgreSQL caps a message at 8,000 bytes. */
+export type Bulletin =
+  | { type: 'notice'; userId: string; noticeId: string }
+  | { type: 'userChanged'; userId: string; topic: Topic }
+  | { type: 'weddingChanged'; weddingId: string; topic: Topic; audience: 'managers' | 'members' }
+  | { type: 'signedOut'; userId: string; tokenHash?: string };
+
+export interface Transaction {
+  db: Queries;
+  /** Sent if, and only if, the transaction commits. */
+  announce(bulletin: Bulletin): void;
+}
+
+/** `gap` means that bulletins may have been missed. */
+export type Bulletins = EventEmitter<{ committed: [Bulletin[]]; gap: [] }>;
+
+export interface Database {
+  /** Never use this inside `write`: on SQLite it would wait for that same write. */
+  read: Queries;
+  /** Resolves once the work is on disk. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  bulletins: Bulletins;
+  /** True for an error that waiting may cure. */
+  isOutage(error: Error): boolean;
+  close(): Promise<void>;
+}
+
+export function* chunks<Item>(items: Item[], size: number) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** Keeps a statement under both databases' limits on bound values. */
+export const rowsPerStatement = 500;

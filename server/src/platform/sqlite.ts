@@ -1,0 +1,71 @@
+import { EventEmitter } from 'node:events';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import type { Bulletins, Database } from './database';
+import { groupCommits } from './groupCommit';
+import { migrate } from './migrations';
+import type { Schema } from './schema';
+
+/** Takes the write lock at the start, so a second process waits its turn instead of failing halfway. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Makes Kysely migrate in one transaction, so a crash cannot leave half a schema. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
+  const cache = new Map<string, SqliteStatement>();
+  return {
+    close: () => file.close(),
+    prepare(text) {
+      const statement = cache.get(text) ?? file.prepare(text);
+      // Longer statements are bulk writes, which differ each time.
+      if (text.length < 2000) cache.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered decisions.
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  const read = new Kysely<Schema>({
+    dialect: {
+      createDriver: () => new ImmediateDriver({ database: withStatementCache(file) }),
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+  await migrate(read);
+
+  const bulletins: Bulletins = new EventEmitter();
+  return {
+    read,
+    write: groupCommits(read, bulletins),
+    bulletins,
+    isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code),
+    close: () => read.destroy(),
+  };
+}

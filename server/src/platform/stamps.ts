@@ -1,0 +1,6 @@
+import { v7 } from 'uuid';
+
+/** Ids begin with the time, so ordering by id is ordering by age. */
+export const newId = (): string => v7();
+
+export const now = () => new Date().toISOString();

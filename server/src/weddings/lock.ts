@@ -1,0 +1,68 @@
+import type { Role, Topic } from '@wedding/contract';
+import type { Database, Transaction } from '../platform/database';
+import { found } from '../platform/refusal';
+import type { Schema } from '../platform/schema';
+import { now } from '../platform/stamps';
+import { checkAccess, type Access, type Actor } from './access';
+
+/** Proof that the wedding is locked. Rules that write take one, so none can run unlocked. */
+export interface WeddingChange extends Transaction {
+  wedding: Schema['weddings'];
+  actorId: string;
+  at: string;
+}
+
+/**
+ * Updating the wedding's row makes every other writer of that wedding wait until we commit, on both
+ * databases and across processes. What is read after it stays true until then.
+ */
+export async function lockWedding(
+  transaction: Transaction,
+  actor: Actor,
+): Promise<WeddingChange | undefined> {
+  const wedding = await transaction.db
+    .updateTable('weddings')
+    .set((eb) => ({ rev: eb('rev', '+', 1) }))
+    .where('id', '=', actor.weddingId)
+    .returningAll()
+    .executeTakeFirst();
+  return wedding && { ...transaction, wedding, actorId: actor.userId, at: now() };
+}
+
+/** How a wedding is changed: transaction, lock, role, and then the work's own checks and writes. */
+export const changeWedding = <Result>(
+  database: Database,
+  actor: Actor,
+  needed: Access,
+  work: (change: WeddingChange, role: Role) => Promise<Result>,
+) =>
+  database.write(async (transaction) => {
+    const change = found(await lockWedding(transaction, actor));
+    return work(change, await checkAccess(change.db, actor, needed));
+  });
+
+/** Locks every wedding that shows this user, always in id order so that two callers cannot deadlock. */
+export async function lockWeddingsOf(transaction: Transaction, userId: string) {
+  const { db } = transaction;
+  const weddings = await db
+    .selectFrom('memberships')
+    .select('weddingId')
+    .where('userId', '=', userId)
+    .union(db.selectFrom('reservations').select('weddingId').where('guestId', '=', userId))
+    .union(db.selectFrom('reservations').select('weddingId').where('decidedBy', '=', userId))
+    .orderBy('weddingId')
+    .execute();
+
+  const changes: WeddingChange[] = [];
+  for (const { weddingId } of weddings) {
+    const change = await lockWedding(transaction, { userId, weddingId });
+    if (change) changes.push(change);
+  }
+  return changes;
+}
+
+export const announceChange = (
+  change: WeddingChange,
+  topic: Topic,
+  audience: 'managers' | 'members' = 'members',
+) => change.announce({ type: 'weddingChanged', weddingId: change.wedding.id, topic, audience });

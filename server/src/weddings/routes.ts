@@ -1,0 +1,73 @@
+import {
+  id,
+  joinRequest,
+  listOf,
+  member,
+  newWedding,
+  role,
+  timezoneChoice,
+  wedding,
+} from '@wedding/contract';
+import { z } from 'zod';
+import { actorOf, byId, created, noContent, ok, type Routes } from '../http/routing';
+import { listMembers, removeMember, setRole } from './members';
+import { listTimezones } from './timezones';
+import { createWedding, joinWedding, listWeddings } from './weddings';
+
+const byMember = byId.extend({ userId: id });
+
+export const weddingRoutes: Routes = async (api, { database }) => {
+  let timezones: ReturnType<typeof listTimezones> | undefined;
+  api.get(
+    '/timezones',
+    { schema: { summary: 'Timezones to offer for a wedding', response: ok(listOf(timezoneChoice)) } },
+    async () => ({ items: (timezones ??= listTimezones()) }),
+  );
+
+  api.get(
+    '/weddings',
+    { schema: { summary: 'The caller’s weddings', response: ok(listOf(wedding)) } },
+    async (request) => ({ items: await listWeddings(database, request.userId) }),
+  );
+
+  api.post(
+    '/weddings',
+    { schema: { summary: 'Create a wedding', body: newWedding, response: created(wedding) } },
+    async (request, reply) =>
+      reply.code(201).send(await createWedding(database, request.userId, request.body)),
+  );
+
+  api.post(
+    '/weddings/join',
+    { schema: { summary: 'Join with a code', body: joinRequest, response: ok(wedding) } },
+    (request) => joinWedding(database, request.userId, request.body.code),
+  );
+
+  api.get(
+    '/weddings/:id/members',
+    { schema: { summary: 'Members (managers)', params: byId, response: ok(listOf(member)) } },
+    async (request) => ({ items: await listMembers(database, actorOf(request)) }),
+  );
+
+  api.patch(
+    '/weddings/:id/members/:userId',
+    {
+      schema: {
+        summary: 'Set a role (managers)',
+        params: byMember,
+        body: z.object({ role }),
+        response: ok(member),
+      },
+    },
+    (request) => setRole(database, actorOf(request), request.params.userId, request.body.role),
+  );
+
+  api.delete(
+    '/weddings/:id/members/:userId',
+    { schema: { summary: 'Leave, or remove a member (managers)', params: byMember, response: noContent } },
+    async (request, reply) => {
+      await removeMember(database, actorOf(request), request.params.userId);
+      return reply.code(204).send();
+    },
+  );
+};

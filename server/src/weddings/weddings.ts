@@ -1,0 +1,89 @@
+import { randomInt } from 'node:crypto';
+import { joinCodeAlphabet, limits, type NewWedding, type Role, type Wedding } from '@wedding/contract';
+import { changeAccount } from '../accounts/lock';
+import type { Database, Queries } from '../platform/database';
+import { invalidField, refuseAbove, Refusal } from '../platform/refusal';
+import type { Schema } from '../platform/schema';
+import { newId, now } from '../platform/stamps';
+import { isTimezone } from '../platform/wallClock';
+import { findMembership } from './access';
+import { announceChange, lockWedding } from './lock';
+import { countMembers } from './members';
+
+const toWedding = ({ id, title, timezone, joinCode }: Schema['weddings'], role: Role): Wedding => ({
+  id,
+  title,
+  timezone,
+  role,
+  joinCode: role === 'manager' ? joinCode : undefined,
+});
+
+const findByCode = (db: Queries, code: string) =>
+  db.selectFrom('weddings').select('id').where('joinCode', '=', code).executeTakeFirst();
+
+async function unusedJoinCode(db: Queries): Promise<string> {
+  const character = () => joinCodeAlphabet[randomInt(joinCodeAlphabet.length)];
+  const code = Array.from({ length: limits.joinCodeLength }, character).join('');
+  return (await findByCode(db, code)) ? unusedJoinCode(db) : code;
+}
+
+export async function listWeddings(database: Database, userId: string) {
+  const rows = await database.read
+    .selectFrom('memberships')
+    .innerJoin('weddings', 'weddings.id', 'weddingId')
+    .selectAll('weddings')
+    .select('role')
+    .where('userId', '=', userId)
+    .orderBy('joinedAt', 'desc')
+    .execute();
+  return rows.map((row) => toWedding(row, row.role));
+}
+
+export function createWedding(database: Database, userId: string, { title, timezone }: NewWedding) {
+  if (!isTimezone(timezone)) {
+    throw invalidField('timezone', `“${timezone}” is not a known timezone. Use a name such as Asia/Kolkata.`);
+  }
+  return changeAccount(database, userId, async ({ db, announce }) => {
+    const joinCode = await unusedJoinCode(db);
+    const createdAt = now();
+    const wedding = {
+      id: newId(),
+      title,
+      timezone,
+      joinCode,
+      createdBy: userId,
+      rev: 0,
+      listResetRev: 0,
+      createdAt,
+    };
+    await db.insertInto('weddings').values(wedding).execute();
+    await db
+      .insertInto('memberships')
+      .values({ weddingId: wedding.id, userId, role: 'manager', joinedAt: createdAt })
+      .execute();
+    announce({ type: 'userChanged', userId, topic: 'weddings' });
+    return toWedding(wedding, 'manager');
+  });
+}
+
+export const joinWedding = (database: Database, userId: string, code: string) =>
+  changeAccount(database, userId, async (transaction) => {
+    const { db } = transaction;
+    const match = await findByCode(db, code);
+    const change = match && (await lockWedding(transaction, { userId, weddingId: match.id }));
+    // Compared again under the lock, in case the code was replaced meanwhile.
+    if (change?.wedding.joinCode !== code) throw new Refusal('unknown_code');
+
+    const newcomer = { userId, weddingId: change.wedding.id };
+    const membership = await findMembership(db, newcomer);
+    if (membership) return toWedding(change.wedding, membership.role);
+
+    refuseAbove(limits.membersPerWedding, (await countMembers(change)) + 1, 'members in a wedding');
+    await db
+      .insertInto('memberships')
+      .values({ ...newcomer, role: 'guest', joinedAt: change.at })
+      .execute();
+    announceChange(change, 'members', 'managers');
+    change.announce({ type: 'userChanged', userId, topic: 'weddings' });
+    return toWedding(change.wedding, 'guest');
+  });
