@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { useServer } from './support/inProcess';
+import { serverForFile } from './support/inProcess';
 import { clientOf, freshPhone, must, password, refusal, signUp } from './support/world';
 
-const { send } = useServer();
+const { send } = serverForFile();
 const nobody = clientOf(send);
 
 test('registering answers with a token and the user, and nothing secret', async () => {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { useServer } from './support/inProcess';
+import { serverForFile } from './support/inProcess';
 import { clientOf, must, refusal, signUp } from './support/world';
 
-const { send } = useServer({ RATE_LIMIT: '20' });
+const { send } = serverForFile({ RATE_LIMIT: '20' });
 const json = { 'content-type': 'application/json' };
 
 test.each([

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { useServer } from './support/inProcess';
+import { serverForFile } from './support/inProcess';
 import { dinner, must, noticesOf, openWedding, refusal, signUp } from './support/world';
 
-const { send } = useServer();
+const { send } = serverForFile();
 
 describe('asking', () => {
   test('a request is pending, shown to its guest and its managers, and told to the managers', async () => {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { useServer } from './support/inProcess';
+import { serverForFile } from './support/inProcess';
 import { must, openWedding, refusal, signUp } from './support/world';
 
-const { send } = useServer();
+const { send } = serverForFile();
 
 test('the creator manages the wedding, and only managers see its code', async () => {
   const { wedding, addGuest } = await openWedding(send);

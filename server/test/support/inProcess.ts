@@ -5,7 +5,7 @@ import { readSettings } from '../../src/platform/settings';
 import type { Send } from './world';
 
 /** The real app on a fresh database, for the length of one test file. Requests are injected. */
-export function useServer(environment: Record<string, string> = {}) {
+export function serverForFile(environment: Record<string, string> = {}) {
   const server = {} as {
     app: Awaited<ReturnType<typeof buildApp>>;
     database: Awaited<ReturnType<typeof openDatabase>>;
