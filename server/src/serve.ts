@@ -2,13 +2,17 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from './app';
 import type { Database } from './platform/database';
+import { explainFailure } from './platform/operatorError';
 import type { Settings } from './platform/settings';
 
 /** Listens until a stop signal, then finishes the requests in flight. */
 export async function serve(database: Database, settings: Settings) {
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const app = await buildApp({ database, settings, webRoot });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.ready();
+  await app
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(explainFailure('Cannot listen on HOST and PORT'));
 
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -15,7 +15,19 @@ import { replay, type WriteKey } from './idempotency';
 import { findTable, readReservation } from './queries';
 import { tellOfStep } from './telling';
 
-/** The only code that changes a reservation's status or table, so the two checks hold on every path. */
+const tableOf = (command: ReservationCommand) => ('tableId' in command ? command.tableId : null);
+
+/** The columns that a command writes. */
+export const outcomeOf = (change: WeddingChange, command: ReservationCommand, cancelCause: CancelCause) => ({
+  status: transitionOf(command).to,
+  tableId: tableOf(command),
+  rejectReason: (command.action === 'reject' && command.reason) || null,
+  ...(command.action === 'cancel' ? { cancelCause } : { decidedBy: change.actorId }),
+  rev: change.wedding.rev,
+  updatedAt: change.at,
+});
+
+/** The only code that seats a party, so the two checks hold on every path. */
 export async function applyCommand(
   change: WeddingChange,
   current: Reservation,
@@ -25,7 +37,7 @@ export async function applyCommand(
   const { db } = change;
   if (!stillApplies(command, current)) throw new Refusal('already_decided', { reservation: current });
 
-  const tableId = 'tableId' in command ? command.tableId : null;
+  const tableId = tableOf(command);
   if (tableId) {
     const table = await findTable(db, current.eventId, tableId);
     if (!table) throw new Refusal('wrong_table');
@@ -34,14 +46,7 @@ export async function applyCommand(
 
   await db
     .updateTable('reservations')
-    .set({
-      status: transitionOf(command).to,
-      tableId,
-      rejectReason: (command.action === 'reject' && command.reason) || null,
-      ...(command.action === 'cancel' ? { cancelCause } : { decidedBy: change.actorId }),
-      rev: change.wedding.rev,
-      updatedAt: change.at,
-    })
+    .set(outcomeOf(change, command, cancelCause))
     .where('id', '=', current.id)
     .execute();
 

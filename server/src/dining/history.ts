@@ -7,7 +7,22 @@ import type { WeddingChange } from '../weddings/lock';
 import type { WriteKey } from './idempotency';
 import { nameOf, readReservation } from './queries';
 
-/** Notes a step that has just left the reservation as `after`. */
+/** The row for a step that has just left the reservation as `after`. */
+export const historyRow = (
+  change: WeddingChange,
+  action: HistoryEntry['action'],
+  after: Pick<Reservation, 'id' | 'tableId' | 'tableLabel' | 'rejectReason'>,
+) => ({
+  reservationId: after.id,
+  rev: change.wedding.rev,
+  action,
+  actorId: change.actorId,
+  at: change.at,
+  tableId: after.tableId,
+  tableLabel: after.tableLabel,
+  reason: after.rejectReason,
+});
+
 export async function recordStep(
   change: WeddingChange,
   action: HistoryEntry['action'],
@@ -16,17 +31,7 @@ export async function recordStep(
 ) {
   const { numInsertedOrUpdatedRows } = await change.db
     .insertInto('reservationHistory')
-    .values({
-      reservationId: after.id,
-      rev: change.wedding.rev,
-      action,
-      actorId: change.actorId,
-      at: change.at,
-      tableId: after.tableId,
-      tableLabel: after.tableLabel,
-      reason: after.rejectReason,
-      ...key,
-    })
+    .values({ ...historyRow(change, action, after), ...key })
     .onConflict((conflict) => conflict.columns(['actorId', 'idempotencyKey']).doNothing())
     .executeTakeFirstOrThrow();
   // The lock covers one wedding; the same key can still be in flight in another.

@@ -1,7 +1,9 @@
 import { storeNotices, type Draft } from '../notices/notices';
+import { insertAll } from '../platform/database';
 import { memberIds } from '../weddings/access';
-import { type WeddingChange } from '../weddings/lock';
-import { applyCommand } from './decide';
+import type { WeddingChange } from '../weddings/lock';
+import { applyCommand, outcomeOf } from './decide';
+import { historyRow } from './history';
 import { isActiveRow, selectReservations } from './queries';
 import { resetRequestLists } from './requestList';
 import { tellOfStep } from './telling';
@@ -21,26 +23,41 @@ export async function releaseSeatsOf(change: WeddingChange, userId: string) {
   }
 }
 
+/** All at once: there can be thousands, and the wedding stays locked meanwhile. */
+async function cancelSeated(change: WeddingChange, eventId: string) {
+  const cancelled = await change.db
+    .updateTable('reservations')
+    .set(outcomeOf(change, cancel, 'event_deleted'))
+    .where('eventId', '=', eventId)
+    .where(isActiveRow)
+    .where('status', '=', 'confirmed')
+    .returning(['id', 'guestId', 'tableId', 'rejectReason'])
+    .execute();
+  const steps = cancelled.map((after) => historyRow(change, 'cancel', { ...after, tableLabel: null }));
+  await insertAll(change.db, 'reservationHistory', steps);
+  return cancelled;
+}
+
 /** Before an event goes: pending requests are removed, seated parties cancelled, and each member told once. */
 export async function releaseEvent(change: WeddingChange, event: { id: string; name: string }) {
   const { db } = change;
-  const active = await selectReservations(db).where('r.eventId', '=', event.id).where(isActiveRow).execute();
-  const byGuest = new Map(active.map((reservation) => [reservation.guestId, reservation]));
-
-  for (const reservation of active.filter(({ status }) => status === 'confirmed')) {
-    await applyCommand(change, reservation, cancel, { cancelCause: 'event_deleted' });
-  }
+  const seated = new Map((await cancelSeated(change, event.id)).map(({ id, guestId }) => [guestId, id]));
   // Only the pending ones are still active.
-  await db.deleteFrom('reservations').where('eventId', '=', event.id).where(isActiveRow).execute();
+  const removed = await db
+    .deleteFrom('reservations')
+    .where('eventId', '=', event.id)
+    .where(isActiveRow)
+    .returning('guestId')
+    .execute();
+  const waiting = new Set(removed.map(({ guestId }) => guestId));
   await resetRequestLists(change);
 
   const others = (await memberIds(db, change.wedding.id, 'members')).filter((id) => id !== change.actorId);
   const notices = others.map((userId): Draft => {
-    const held = byGuest.get(userId);
-    const seated = held?.status === 'confirmed';
-    const consequence = held ? ` Your ${seated ? 'table' : 'request'} is cancelled.` : '';
-    const text = `${event.name} was removed from the schedule.${consequence}`;
-    return { userId, kind: 'event_deleted', text, reservationId: seated ? held.id : null };
+    const reservationId = seated.get(userId) ?? null;
+    const lost = reservationId ? 'table' : waiting.has(userId) && 'request';
+    const text = `${event.name} was removed from the schedule.${lost ? ` Your ${lost} is cancelled.` : ''}`;
+    return { userId, kind: 'event_deleted', text, reservationId };
   });
   await storeNotices(change, notices);
 }

@@ -1,6 +1,6 @@
 import { takesRequests, type NewReservation } from '@wedding/contract';
 import { readEvent } from '../events/queries';
-import type { Database } from '../platform/database';
+import type { Database, Queries } from '../platform/database';
 import { found, Refusal } from '../platform/refusal';
 import { newId } from '../platform/stamps';
 import { changeWedding } from '../weddings/lock';
@@ -9,6 +9,23 @@ import { replay, type WriteKey } from './idempotency';
 import { findTable, isActiveRow, nestGuest, readReservation, selectWithGuests } from './queries';
 import { tellOfStep } from './telling';
 
+/** A reservation can outlive its event, and a retry must still find it. */
+async function weddingOf(db: Queries, eventId: string, guestId: string) {
+  const row = await db
+    .selectFrom('events')
+    .select('weddingId')
+    .where('id', '=', eventId)
+    .unionAll(
+      db
+        .selectFrom('reservations')
+        .select('weddingId')
+        .where('guestId', '=', guestId)
+        .where('eventId', '=', eventId),
+    )
+    .executeTakeFirst();
+  return found(row).weddingId;
+}
+
 export async function requestTable(
   database: Database,
   userId: string,
@@ -16,10 +33,7 @@ export async function requestTable(
   { partySize, preferredTableId, preferenceNote }: NewReservation,
   key?: WriteKey,
 ) {
-  const { weddingId } = found(
-    await database.read.selectFrom('events').select('weddingId').where('id', '=', eventId).executeTakeFirst(),
-  );
-
+  const weddingId = await weddingOf(database.read, eventId, userId);
   return changeWedding(database, { userId, weddingId }, 'member', async (change) => {
     const { db, at } = change;
     const repeated = await replay(change, key);

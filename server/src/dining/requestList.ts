@@ -26,7 +26,8 @@ export async function listRequests(
   // Read before the rows: a change that lands in between is then sent twice, never missed.
   const { rev, listResetRev } = await readWedding(read, actor.weddingId);
   const { eventId, status, since } = filter;
-  const complete = since === undefined || since < listResetRev || since > rev;
+  // A list of one status has no way to show that a request has left it.
+  const complete = since === undefined || status !== undefined || since < listResetRev || since > rev;
 
   let query = selectWithGuests(read).where('r.weddingId', '=', actor.weddingId);
   if (eventId) query = query.where('r.eventId', '=', eventId);

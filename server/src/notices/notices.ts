@@ -1,5 +1,5 @@
 import { limits, type Notice } from '@wedding/contract';
-import { chunks, rowsPerStatement, type Database, type Queries } from '../platform/database';
+import { insertAll, type Database, type Queries } from '../platform/database';
 import { toPage } from '../platform/paging';
 import { newId } from '../platform/stamps';
 import type { WeddingChange } from '../weddings/lock';
@@ -9,8 +9,7 @@ export type Draft = Pick<Notice, 'kind' | 'text' | 'reservationId'> & { userId: 
 /** Stored in the transaction of the change that they tell of, so there is never one without the other. */
 export async function storeNotices({ db, announce, wedding, at }: WeddingChange, drafts: Draft[]) {
   const notices = drafts.map((draft) => ({ ...draft, id: newId(), weddingId: wedding.id, createdAt: at }));
-  for (const chunk of chunks(notices, rowsPerStatement))
-    await db.insertInto('notices').values(chunk).execute();
+  await insertAll(db, 'notices', notices);
   for (const { id, userId } of notices) announce({ type: 'notice', userId, noticeId: id });
 }
 

@@ -1,6 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import type { Topic } from '@wedding/contract';
-import type { Kysely } from 'kysely';
+import type { Insertable, Kysely } from 'kysely';
 import type { Schema } from './schema';
 
 export type Queries = Kysely<Schema>;
@@ -38,3 +38,11 @@ export function* chunks<Item>(items: Item[], size: number) {
 
 /** Keeps a statement under both databases' limits on bound values. */
 export const rowsPerStatement = 500;
+
+export async function insertAll<Table extends keyof Schema>(
+  db: Queries,
+  table: Table,
+  rows: Insertable<Schema[Table]>[],
+) {
+  for (const chunk of chunks(rows, rowsPerStatement)) await db.insertInto(table).values(chunk).execute();
+}

@@ -43,15 +43,16 @@ export function groupCommits(connection: Queries, bulletins: Bulletins): Databas
         await db.executeQuery(savepoint);
         try {
           const result = await work({ db, announce: (bulletin) => announced.push(bulletin) });
+          await db.executeQuery(release);
           return () => {
             resolve(result);
             bulletins.emit('committed', announced);
           };
         } catch (error) {
-          await db.executeQuery(rollBack);
-          return () => reject(error);
-        } finally {
+          // After a fault such as a full disk SQLite has undone the whole group, which then fails with it.
+          await db.executeQuery(rollBack).catch(() => Promise.reject(error));
           await db.executeQuery(release);
+          return () => reject(error);
         }
       }
       if (waiting.push({ run, fail: reject }) === 1) setImmediate(commitGroup);

@@ -33,8 +33,8 @@ function cutStuckConnections(pool: pg.Pool) {
 const queriesOn = (pool: pg.Pool) => new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
 
 function isOutage(error: Error) {
-  // SQLSTATE classes: connection, rolled back, out of resources, shutting down.
-  if (error instanceof pg.DatabaseError) return /^(08|40|53|57)/.test(error.code ?? '');
+  // SQLSTATE classes: connection, rolled back, out of resources, shutting down; and idled out.
+  if (error instanceof pg.DatabaseError) return /^(08|40|53|57|25P03)/.test(error.code ?? '');
   const code = 'code' in error ? String(error.code) : '';
   const syscall = 'syscall' in error ? error.syscall : '';
   return (
@@ -52,13 +52,18 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   await migrate(migrating).finally(() => migrating.destroy());
 
   const read = queriesOn(cutStuckConnections(createPool(config)));
+  // Apart from the reads, which would otherwise queue behind writes that wait for a wedding's lock.
+  const writing = queriesOn(
+    // The database frees the lock of a process that has frozen or lost its network, before others give up.
+    cutStuckConnections(createPool({ ...config, idle_in_transaction_session_timeout: patienceMs / 2 })),
+  );
   const bulletins: Bulletins = new EventEmitter();
   const stopListening = await listenForBulletins(config, bulletins);
 
   return {
     read,
     write: (work) =>
-      read.transaction().execute(async (db) => {
+      writing.transaction().execute(async (db) => {
         const announced: Bulletin[] = [];
         const result = await work({ db, announce: (bulletin) => announced.push(bulletin) });
         await sendBulletins(db, announced);
@@ -68,7 +73,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     isOutage,
     async close() {
       await stopListening();
-      await read.destroy();
+      await Promise.all([read.destroy(), writing.destroy()]);
     },
   };
 }

@@ -16,10 +16,19 @@ import { groupCommits } from './groupCommit';
 import { migrate } from './migrations';
 import type { Schema } from './schema';
 
-/** Takes the write lock at the start, so a second process waits its turn instead of failing halfway. */
-class ImmediateDriver extends SqliteDriver {
+class Driver extends SqliteDriver {
+  constructor(private readonly file: Sqlite.Database) {
+    super({ database: withStatementCache(file) });
+  }
+
+  /** Takes the write lock at the start, so a second process waits its turn instead of failing halfway. */
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** After some faults SQLite has already rolled back, and the error of a second try would hide them. */
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -52,7 +61,7 @@ export async function openSqlite(path: string): Promise<Database> {
 
   const read = new Kysely<Schema>({
     dialect: {
-      createDriver: () => new ImmediateDriver({ database: withStatementCache(file) }),
+      createDriver: () => new Driver(file),
       createAdapter: () => new TransactionalAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),

@@ -41,7 +41,7 @@ export const changeWedding = <Result>(
     return work(change, await checkAccess(change.db, actor, needed));
   });
 
-/** Locks every wedding that shows this user, always in id order so that two callers cannot deadlock. */
+/** Locks every wedding that names this user, always in id order so that two callers cannot deadlock. */
 export async function lockWeddingsOf(transaction: Transaction, userId: string) {
   const { db } = transaction;
   const weddings = await db
@@ -50,6 +50,7 @@ export async function lockWeddingsOf(transaction: Transaction, userId: string) {
     .where('userId', '=', userId)
     .union(db.selectFrom('reservations').select('weddingId').where('guestId', '=', userId))
     .union(db.selectFrom('reservations').select('weddingId').where('decidedBy', '=', userId))
+    .union(db.selectFrom('weddings').select('id as weddingId').where('createdBy', '=', userId))
     .orderBy('weddingId')
     .execute();
 
