@@ -188,6 +188,15 @@ describe('retries', () => {
     expect(await noticesOf(world.manager)).toMatchObject([{ kind: 'cancelled' }, { kind: 'requested' }]);
   });
 
+  test('a repeated request finds its reservation even after the event is deleted', async () => {
+    const world = await openWedding(send);
+    const guest = await world.addGuest();
+    const ask = () => guest.post(`/events/${world.event.id}/reservations`, { partySize: 2 }, key);
+    await must(world.accept(await must(ask()), await world.addTable('1', 2)));
+    await must(world.manager.delete(world.eventPath));
+    expect(await ask()).toMatchObject({ status: 201, body: { cancelCause: 'event_deleted' } });
+  });
+
   test('a refused write does not use up its key, and keys belong to their caller', async () => {
     const world = await openWedding(send);
     const [guest, table] = [await world.addGuest(), await world.addTable('1', 2)];
@@ -326,6 +335,18 @@ describe('the manager’s list', () => {
       await must(change());
       expect((await list(rev)).complete).toBe(true);
     }
+  });
+
+  test('with a status, `since` sends everything, for it cannot show a request that left that status', async () => {
+    const world = await openWedding(send);
+    const pending = `${world.path}/reservations?status=pending`;
+    const asked = await world.ask(world.manager, 2);
+    const { rev } = await must(world.manager.get(pending));
+    await must(world.manager.patch(`/reservations/${asked.id}`, { action: 'reject' }));
+    expect(await must(world.manager.get(`${pending}&since=${rev}`))).toMatchObject({
+      complete: true,
+      items: [],
+    });
   });
 
   test('filters by event', async () => {

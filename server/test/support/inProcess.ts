@@ -2,6 +2,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { buildApp } from '../../src/app';
 import { openDatabase } from '../../src/platform/openDatabase';
 import { readSettings } from '../../src/platform/settings';
+import { freshStorage } from './storage';
 import type { Send } from './world';
 
 /** The real app on a fresh database, for the length of one test file. Requests are injected. */
@@ -10,6 +11,8 @@ export function serverForFile(environment: Record<string, string> = {}) {
     app: Awaited<ReturnType<typeof buildApp>>;
     database: Awaited<ReturnType<typeof openDatabase>>;
     send: Send;
+    /** The settings with which another process opens the same database. */
+    storage: Record<string, string>;
   };
 
   server.send = async (method, url, payload, headers) => {
@@ -19,7 +22,8 @@ export function serverForFile(environment: Record<string, string> = {}) {
   };
 
   beforeAll(async () => {
-    const settings = readSettings({ DATABASE_URL: ':memory:', LOG_LEVEL: 'error', ...environment });
+    server.storage = await freshStorage();
+    const settings = readSettings({ ...server.storage, LOG_LEVEL: 'error', ...environment });
     server.database = await openDatabase(settings);
     server.app = await buildApp({ database: server.database, settings });
   });

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { processesForFile } from './support/processes';
+import { freshStorage } from './support/storage';
+import { clientOf, signUp } from './support/world';
+
+const start = processesForFile();
+
+test('several processes start together on an empty database, and share it', async () => {
+  const storage = await freshStorage();
+  const servers = await Promise.all([1, 2, 3, 4].map(() => start(storage)));
+  const { token } = await signUp(servers[0].send);
+  const answers = await Promise.all(servers.map(({ send }) => clientOf(send, token).get('/me')));
+  expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+});
+
+test('a port that is taken is reported in a sentence', async () => {
+  const storage = await freshStorage();
+  const { port } = new URL((await start(storage)).origin);
+  await expect(start({ ...storage, PORT: port, LOG_LEVEL: 'error' })).rejects.toThrow(
+    /listened:\nCannot listen.*EADDRINUSE.*\n$/,
+  );
+});

@@ -1,0 +1,37 @@
+// The real server with a pause after each query of a write, so that two writes are sure to overlap.
+// With WITHOUT_LOCK set it is the control, which shows that the race tests can fail.
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { KyselyPlugin } from 'kysely';
+import type { Database, Queries } from '../../../src/platform/database';
+import { openDatabase } from '../../../src/platform/openDatabase';
+import { readSettings } from '../../../src/platform/settings';
+import { serve } from '../../../src/serve';
+
+const pause: KyselyPlugin = {
+  transformQuery: ({ node }) => node,
+  transformResult: ({ result }) => sleep(2, result),
+};
+
+const settings = readSettings(process.env);
+const database = await openDatabase(settings);
+
+/** Updates a wedding's row outside the transaction, which lets go of the lock at once. */
+const lettingGo = (transaction: Queries) =>
+  new Proxy(transaction, {
+    get: (db, name: keyof Queries) =>
+      name === 'updateTable'
+        ? (table: any) => (table === 'weddings' ? database.read : db).updateTable(table)
+        : typeof db[name] === 'function'
+          ? db[name].bind(db)
+          : db[name],
+  });
+
+const slowly: Database['write'] = (work) =>
+  database.write(({ db, announce }) => work({ db: db.withPlugin(pause), announce }));
+
+const withoutLock: Database['write'] = settings.DATABASE_URL
+  ? (work) => slowly(({ db, announce }) => work({ db: lettingGo(db), announce }))
+  : // SQLite has one writer at a time, so there the transaction is itself a lock.
+    (work) => work({ db: database.read.withPlugin(pause), announce: () => undefined });
+
+await serve({ ...database, write: process.env.WITHOUT_LOCK ? withoutLock : slowly }, settings);

@@ -1,0 +1,29 @@
+import { join } from 'node:path';
+import { afterAll, inject } from 'vitest';
+import { startProcess, type NodeProcess } from './nodeProcess';
+import type { Send } from './world';
+
+export const sendTo =
+  (origin: string): Send =>
+  async (method, path, body, headers) => {
+    const answer = await fetch(origin + path, {
+      method,
+      headers: { 'content-type': 'application/json', ...headers },
+      body: JSON.stringify(body),
+    });
+    const text = await answer.text();
+    return { status: answer.status, body: text && JSON.parse(text) };
+  };
+
+/** Gives a way to start real server processes, none of which outlives the test file. */
+export function processesForFile() {
+  const started: NodeProcess[] = [];
+  afterAll(() => Promise.all(started.map((server) => server.stop('SIGKILL'))));
+
+  return async (settings: Record<string, string>, entry: 'main' | 'racing' = 'main') => {
+    const server = await startProcess(join(inject('bundles'), `${entry}.js`), settings);
+    started.push(server);
+    return { ...server, send: sendTo(server.origin) };
+  };
+}
+export type ServerProcess = Awaited<ReturnType<ReturnType<typeof processesForFile>>>;

@@ -1,0 +1,157 @@
+import { must, type Answer, type clientOf, type openWedding, type Person } from './world';
+
+type Client = ReturnType<typeof clientOf>;
+export type Move = [by: Person, act: (client: Client) => Promise<Answer>];
+
+/** Two managers; tables A and B of four seats; a seated party of 3 at A; a waiting party of 2. */
+export async function setStage(world: Awaited<ReturnType<typeof openWedding>>) {
+  const [ben, waiter, sitter, a, b] = await Promise.all([
+    world.addManager('Ben'),
+    world.addGuest('Waiter'),
+    world.addGuest('Sitter'),
+    world.addTable('A', 4),
+    world.addTable('B', 4),
+  ]);
+  const waiting = await world.ask(waiter, 2);
+  const seated = await must(world.accept(await world.ask(sitter, 3), a));
+  return { ...world, asha: world.manager, ben, waiter, sitter, a, b, waiting, seated };
+}
+type Stage = Awaited<ReturnType<typeof setStage>>;
+
+const oneKey = { 'idempotency-key': 'one-tap' };
+
+const command = (by: Person, { id }: any, body: object, headers = {}): Move => [
+  by,
+  (client) => client.patch(`/reservations/${id}`, body, headers),
+];
+const accept = (s: Stage, by: Person, headers = {}) =>
+  command(by, s.waiting, { action: 'accept', tableId: s.b.id }, headers);
+const move = (s: Stage, by: Person) =>
+  command(by, s.seated, { action: 'move', fromTableId: s.a.id, tableId: s.b.id });
+const unseat = (s: Stage, by: Person) =>
+  command(by, s.seated, { action: 'reject', from: 'confirmed', reason: 'The hall is closed.' });
+const ask = (s: Stage, by: Person, headers = {}): Move => [
+  by,
+  (client) => client.post(`/events/${s.event.id}/reservations`, { partySize: 1 }, headers),
+];
+const remove = (by: Person, path: string): Move => [by, (client) => client.delete(path)];
+const demote = (s: Stage, by: Person, whom: Person): Move => [
+  by,
+  (client) => client.patch(`${s.path}/members/${whom.id}`, { role: 'guest' }),
+];
+
+interface Race {
+  name: string;
+  moves(stage: Stage): [Move, Move] | Promise<[Move, Move]>;
+  /** The two statuses when the first move goes first, and when the second does. */
+  answers: [string, string];
+}
+
+export const races: Race[] = [
+  {
+    name: 'two accepts of one request',
+    moves: (s) => [accept(s, s.asha), accept(s, s.ben)],
+    answers: ['200 409', '409 200'],
+  },
+  {
+    name: 'an accept and a reject',
+    moves: (s) => [accept(s, s.asha), command(s.ben, s.waiting, { action: 'reject', reason: 'Full' })],
+    answers: ['200 409', '409 200'],
+  },
+  {
+    name: 'two accepts for the last seats',
+    moves: async (s) => [
+      accept(s, s.asha),
+      command(s.ben, await s.ask(s.ben, 3), { action: 'accept', tableId: s.b.id }),
+    ],
+    answers: ['200 422', '422 200'],
+  },
+  {
+    name: 'a move and an accept for the last seats',
+    moves: (s) => [move(s, s.asha), accept(s, s.ben)],
+    answers: ['200 422', '422 200'],
+  },
+  {
+    name: 'two moves of one party',
+    moves: (s) => [move(s, s.asha), move(s, s.ben)],
+    answers: ['200 409', '409 200'],
+  },
+  {
+    name: 'rejecting a seated party and moving it',
+    moves: (s) => [unseat(s, s.asha), move(s, s.ben)],
+    answers: ['200 409', '200 200'],
+  },
+  {
+    name: 'rejecting a seated party and its cancel',
+    moves: (s) => [unseat(s, s.asha), command(s.sitter, s.seated, { action: 'cancel' })],
+    answers: ['200 409', '409 200'],
+  },
+  {
+    name: 'a cancel and an accept',
+    moves: (s) => [command(s.waiter, s.waiting, { action: 'cancel' }), accept(s, s.ben)],
+    answers: ['200 409', '200 200'],
+  },
+  {
+    name: 'shrinking a table and an accept',
+    moves: (s) => [
+      [s.asha, (client) => client.patch(`${s.eventPath}/tables/${s.b.id}`, { seats: 1 })],
+      accept(s, s.ben),
+    ],
+    answers: ['200 422', '422 200'],
+  },
+  {
+    name: 'deleting a table and an accept',
+    moves: (s) => [remove(s.asha, `${s.eventPath}/tables/${s.b.id}`), accept(s, s.ben)],
+    answers: ['204 422', '409 200'],
+  },
+  {
+    name: 'deleting the event and an accept',
+    moves: (s) => [remove(s.asha, s.eventPath), accept(s, s.ben)],
+    answers: ['204 404', '204 200'],
+  },
+  {
+    name: 'deleting the event and a request',
+    moves: (s) => [remove(s.asha, s.eventPath), ask(s, s.ben)],
+    answers: ['204 404', '204 201'],
+  },
+  {
+    name: 'a guest leaving and an accept',
+    moves: (s) => [remove(s.waiter, `${s.path}/members/${s.waiter.id}`), accept(s, s.ben)],
+    answers: ['204 409', '204 200'],
+  },
+  {
+    name: 'removing a member and their request',
+    moves: (s) => [remove(s.asha, `${s.path}/members/${s.ben.id}`), ask(s, s.ben)],
+    answers: ['204 404', '204 201'],
+  },
+  {
+    name: 'a guest deleting the account and an accept',
+    moves: (s) => [remove(s.waiter, '/account'), accept(s, s.ben)],
+    answers: ['204 404', '204 200'],
+  },
+  {
+    name: 'both managers deleting their accounts',
+    moves: (s) => [remove(s.asha, '/account'), remove(s.ben, '/account')],
+    answers: ['204 409', '409 204'],
+  },
+  {
+    name: 'two managers demoting each other',
+    moves: (s) => [demote(s, s.asha, s.ben), demote(s, s.ben, s.asha)],
+    answers: ['200 403', '403 200'],
+  },
+  {
+    name: 'a double tap on a request, with no key',
+    moves: (s) => [ask(s, s.ben), ask(s, s.ben)],
+    answers: ['201 409', '409 201'],
+  },
+  {
+    name: 'a double tap on a request, with one key',
+    moves: (s) => [ask(s, s.ben, oneKey), ask(s, s.ben, oneKey)],
+    answers: ['201 201', '201 201'],
+  },
+  {
+    name: 'a double tap on accept, with one key',
+    moves: (s) => [accept(s, s.ben, oneKey), accept(s, s.ben, oneKey)],
+    answers: ['200 200', '200 200'],
+  },
+];
