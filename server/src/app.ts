@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { limits } from '@wedding/contract';
 import { fastify, LogController } from 'fastify';
 import { accountRoutes } from './accounts/routes';
@@ -28,6 +27,13 @@ const features = [
   reservationRoutes,
   noticeRoutes,
 ];
+
+/** An API answer is never cached, run or framed. The web build has a policy of its own. */
+const dataHeaders = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
 
 interface Parts {
   database: Database;
@@ -62,21 +68,6 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
     done();
   });
 
-  await app.register(helmet, {
-    // Guests may reach the server over plain HTTP; a TLS proxy adds its own policy.
-    strictTransportSecurity: false,
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        fontSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-      },
-    },
-  });
   // Any origin may call: the token travels in a header, so no page can borrow a visitor's session.
   await app.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await app.register(compress, { encodings: ['gzip'], threshold: 16_384, globalDecompression: false });
@@ -84,6 +75,10 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
   if (webRoot) await app.register(webBuild, { root: webRoot });
 
   await app.register(async (api) => {
+    api.addHook('onRequest', (_request, reply, done) => {
+      reply.headers(dataHeaders);
+      done();
+    });
     await requireSignIn(api, database, settings.RATE_LIMIT);
     await describeRoutes(api);
     for (const routes of features) await api.register(routes, { database });

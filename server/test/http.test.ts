@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { serverForFile } from './support/inProcess';
 import { clientOf, must, refusal, signUp } from './support/world';
 
-const { send } = serverForFile({ RATE_LIMIT: '20' });
+const server = serverForFile({ RATE_LIMIT: '20' });
+const { send } = server;
 const json = { 'content-type': 'application/json' };
 
 test.each([
@@ -35,6 +36,14 @@ test('the rate limit counts each user apart, though they share an address', asyn
   for (let call = 0; call < 20; call += 1) await must(busy.get('/me'));
   expect(await busy.get('/me')).toMatchObject(refusal(429, 'too_many_tries'));
   expect((await quiet.get('/me')).status).toBe(200);
+});
+
+test.each(['/health', '/me'])('the answer to %s is never cached, run or framed', async (url) => {
+  expect((await server.app.inject(url)).headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  });
 });
 
 test('the OpenAPI document is made from the schemas', async () => {

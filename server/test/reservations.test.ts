@@ -23,6 +23,18 @@ describe('asking', () => {
     expect(await noticesOf(world.manager)).toMatchObject([{ kind: 'requested', reservationId: asked.id }]);
   });
 
+  test('a guest’s own list can be narrowed to one of their weddings', async () => {
+    const [world, other] = [await openWedding(send), await openWedding(send)];
+    const guest = await world.addGuest();
+    const mine = (query = '') => guest.get(`/reservations/mine${query}`);
+    expect((await mine(`?weddingId=${other.wedding.id}`)).status).toBe(404);
+    await must(guest.post('/weddings/join', { code: other.wedding.joinCode }));
+    const [first, second] = [await world.ask(guest, 2), await other.ask(guest, 3)];
+
+    expect((await must(mine())).items).toMatchObject([{ id: second.id }, { id: first.id }]);
+    expect((await must(mine(`?weddingId=${world.wedding.id}`))).items).toMatchObject([{ id: first.id }]);
+  });
+
   test('a guest holds one request for an event, and may ask again once it has ended', async () => {
     const world = await openWedding(send);
     const guest = await world.addGuest();

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Queries, Transaction } from '../platform/database';
+import { preparedRow } from '../platform/prepared';
 import { now } from '../platform/stamps';
 
 // A token is 256 random bits, so a fast hash protects it as well as a slow one would.
@@ -14,12 +15,11 @@ export async function startSession(db: Queries, userId: string) {
   return token;
 }
 
-export const findSession = (db: Queries, token: string) =>
-  db
-    .selectFrom('sessions')
-    .select(['userId', 'tokenHash'])
-    .where('tokenHash', '=', hashOf(token))
-    .executeTakeFirst();
+const sessionByHash = preparedRow((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom('sessions').select(['userId', 'tokenHash']).where('tokenHash', '=', tokenHash),
+);
+
+export const findSession = (db: Queries, token: string) => sessionByHash(db, { tokenHash: hashOf(token) });
 
 /** Ends one session, or all of the user's, and closes their live connections. */
 export async function endSessions({ db, announce }: Transaction, userId: string, tokenHash?: string) {

@@ -7,6 +7,7 @@ import {
   type ReservationCommand,
 } from '@wedding/contract';
 import type { Database } from '../platform/database';
+import { prepared, preparedRow } from '../platform/prepared';
 import { found, Refusal } from '../platform/refusal';
 import { requireManager } from '../weddings/access';
 import { changeWedding, type WeddingChange } from '../weddings/lock';
@@ -27,6 +28,10 @@ export const outcomeOf = (change: WeddingChange, command: ReservationCommand, ca
   updatedAt: change.at,
 });
 
+const storeOutcome = prepared((db, { id, ...outcome }: { id: string } & ReturnType<typeof outcomeOf>) =>
+  db.updateTable('reservations').set(outcome).where('id', '=', id),
+);
+
 /** The only code that seats a party, so the two checks hold on every path. */
 export async function applyCommand(
   change: WeddingChange,
@@ -39,21 +44,20 @@ export async function applyCommand(
 
   const tableId = tableOf(command);
   if (tableId) {
-    const table = await findTable(db, current.eventId, tableId);
+    const table = await findTable(db, { eventId: current.eventId, tableId });
     if (!table) throw new Refusal('wrong_table');
     if (!fits(current.partySize, table)) throw new Refusal('not_enough_seats');
   }
 
-  await db
-    .updateTable('reservations')
-    .set(outcomeOf(change, command, cancelCause))
-    .where('id', '=', current.id)
-    .execute();
-
+  await storeOutcome(db, { id: current.id, ...outcomeOf(change, command, cancelCause) });
   const after = await readReservation(db, current.id);
   await recordStep(change, command.action, after, key);
   return after;
 }
+
+const findOwners = preparedRow((db, { id }: { id: string }) =>
+  db.selectFrom('reservations').select(['weddingId', 'guestId']).where('id', '=', id),
+);
 
 export async function decide(
   database: Database,
@@ -62,14 +66,7 @@ export async function decide(
   command: ReservationCommand,
   key?: WriteKey,
 ) {
-  const { weddingId, guestId } = found(
-    await database.read
-      .selectFrom('reservations')
-      .select(['weddingId', 'guestId'])
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-
+  const { weddingId, guestId } = found(await findOwners(database.read, { id }));
   return changeWedding(database, { userId, weddingId }, 'member', async (change, role) => {
     if (transitionOf(command).by === 'manager') requireManager(role);
     else if (guestId !== userId)

@@ -1,5 +1,6 @@
 import type { HistoryEntry, Reservation } from '@wedding/contract';
 import type { Database } from '../platform/database';
+import { preparedRow } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import { toWallClock } from '../platform/wallClock';
 import { checkAccess, readWedding } from '../weddings/access';
@@ -23,19 +24,23 @@ export const historyRow = (
   reason: after.rejectReason,
 });
 
+const insertStep = preparedRow((db, step: ReturnType<typeof historyRow> & Partial<WriteKey>) =>
+  db
+    .insertInto('reservationHistory')
+    .values(step)
+    .onConflict((conflict) => conflict.columns(['actorId', 'idempotencyKey']).doNothing())
+    .returning('rev'),
+);
+
 export async function recordStep(
   change: WeddingChange,
   action: HistoryEntry['action'],
   after: Reservation,
   key?: WriteKey,
 ) {
-  const { numInsertedOrUpdatedRows } = await change.db
-    .insertInto('reservationHistory')
-    .values({ ...historyRow(change, action, after), ...key })
-    .onConflict((conflict) => conflict.columns(['actorId', 'idempotencyKey']).doNothing())
-    .executeTakeFirstOrThrow();
+  const inserted = await insertStep(change.db, { ...historyRow(change, action, after), ...key });
   // The lock covers one wedding; the same key can still be in flight in another.
-  if (!numInsertedOrUpdatedRows) throw new Refusal('key_reused');
+  if (!inserted) throw new Refusal('key_reused');
 }
 
 export async function readHistory({ read }: Database, userId: string, id: string): Promise<HistoryEntry[]> {

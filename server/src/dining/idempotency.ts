@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { preparedRow } from '../platform/prepared';
 import { Refusal } from '../platform/refusal';
 import type { WeddingChange } from '../weddings/lock';
 import { readReservation } from './queries';
@@ -15,15 +16,19 @@ export const writeKey = (idempotencyKey: string | undefined, ...write: unknown[]
     ? undefined
     : { idempotencyKey, fingerprint: createHash('sha256').update(JSON.stringify(write)).digest('base64url') };
 
+const findWrite = preparedRow(
+  (db, { actorId, idempotencyKey }: { actorId: string; idempotencyKey: string }) =>
+    db
+      .selectFrom('reservationHistory')
+      .select(['reservationId', 'fingerprint'])
+      .where('actorId', '=', actorId)
+      .where('idempotencyKey', '=', idempotencyKey),
+);
+
 /** If this write was already carried out, its reservation as it now stands. */
 export async function replay({ db, actorId }: WeddingChange, key: WriteKey | undefined) {
   if (!key) return undefined;
-  const earlier = await db
-    .selectFrom('reservationHistory')
-    .select(['reservationId', 'fingerprint'])
-    .where('actorId', '=', actorId)
-    .where('idempotencyKey', '=', key.idempotencyKey)
-    .executeTakeFirst();
+  const earlier = await findWrite(db, { actorId, idempotencyKey: key.idempotencyKey });
   if (!earlier) return undefined;
   if (earlier.fingerprint !== key.fingerprint) throw new Refusal('key_reused');
   return readReservation(db, earlier.reservationId);

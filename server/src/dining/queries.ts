@@ -1,6 +1,7 @@
-import { activeStatuses, type DiningTable, type Reservation } from '@wedding/contract';
+import { activeStatuses, type Reservation } from '@wedding/contract';
 import { sql } from 'kysely';
 import type { Queries } from '../platform/database';
+import { preparedRow } from '../platform/prepared';
 import { found } from '../platform/refusal';
 
 export const nameOf = (users: string) =>
@@ -35,8 +36,12 @@ export const nestGuest = ({
   guest: { firstName, lastName, phone },
 });
 
+const reservationById = preparedRow((db, { id }: { id: string }) =>
+  selectWithGuests(db).where('r.id', '=', id),
+);
+
 export const readReservation = async (db: Queries, id: string) =>
-  nestGuest(found(await selectWithGuests(db).where('r.id', '=', id).executeTakeFirst()));
+  nestGuest(found(await reservationById(db, { id })));
 
 /** Free seats are always summed, never stored, so no path can forget to give them back. */
 export const selectTables = (db: Queries) =>
@@ -49,5 +54,6 @@ export const selectTables = (db: Queries) =>
       ),
     );
 
-export const findTable = (db: Queries, eventId: string, tableId: string): Promise<DiningTable | undefined> =>
-  selectTables(db).where('t.id', '=', tableId).where('t.eventId', '=', eventId).executeTakeFirst();
+export const findTable = preparedRow((db, { eventId, tableId }: { eventId: string; tableId: string }) =>
+  selectTables(db).where('t.id', '=', tableId).where('t.eventId', '=', eventId),
+);

@@ -49,7 +49,7 @@ export async function requestTable(
       .where(isActiveRow)
       .executeTakeFirst();
     if (held) throw new Refusal('already_requested', { reservation: nestGuest(held) });
-    if (preferredTableId && !(await findTable(db, eventId, preferredTableId)))
+    if (preferredTableId && !(await findTable(db, { eventId, tableId: preferredTableId })))
       throw new Refusal('wrong_table');
 
     const id = newId();

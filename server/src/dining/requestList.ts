@@ -1,18 +1,23 @@
 import type { RequestFilter, RequestList } from '@wedding/contract';
 import type { Database } from '../platform/database';
+import { prepared } from '../platform/prepared';
 import { checkAccess, readWedding, type Actor } from '../weddings/access';
 import { announceChange, type WeddingChange } from '../weddings/lock';
 import { nestGuest, selectReservations, selectWithGuests } from './queries';
 
 /** The join leaves out weddings that the guest is no longer in. */
-export async function listOwnReservations({ read }: Database, userId: string, weddingId?: string) {
-  let query = selectReservations(read)
+const ownReservations = prepared((db, { userId, weddingId }: { userId: string; weddingId?: string }) => {
+  const all = selectReservations(db)
     .innerJoin('memberships as m', (join) =>
       join.onRef('m.userId', '=', 'r.guestId').onRef('m.weddingId', '=', 'r.weddingId'),
     )
-    .where('r.guestId', '=', userId);
-  if (weddingId) query = query.where('r.weddingId', '=', weddingId);
-  const items = await query.orderBy('r.id', 'desc').execute();
+    .where('r.guestId', '=', userId)
+    .orderBy('r.id', 'desc');
+  return weddingId ? all.where('r.weddingId', '=', weddingId) : all;
+});
+
+export async function listOwnReservations({ read }: Database, userId: string, weddingId?: string) {
+  const items = await ownReservations(read, { userId, weddingId });
   if (weddingId && items.length === 0) await checkAccess(read, { userId, weddingId }, 'member');
   return items;
 }

@@ -92,7 +92,7 @@ export const updateTable = (
   changes: Partial<NewTable>,
 ) =>
   changeTables(database, actor, eventId, async (change): Promise<DiningTable> => {
-    const table = found(await findTable(change.db, eventId, tableId));
+    const table = found(await findTable(change.db, { eventId, tableId }));
     const { label = table.label, seats = table.seats } = changes;
     const seatsFree = table.seatsFree + seats - table.seats;
     if (seatsFree < 0) throw new Refusal('seats_in_use');
@@ -112,7 +112,7 @@ export const updateTable = (
 
 export const deleteTable = (database: Database, actor: Actor, { eventId, tableId }: TableAddress) =>
   changeTables(database, actor, eventId, async (change) => {
-    const table = found(await findTable(change.db, eventId, tableId));
+    const table = found(await findTable(change.db, { eventId, tableId }));
     if (table.seatsFree < table.seats) throw new Refusal('table_in_use');
     await change.db.deleteFrom('diningTables').where('id', '=', tableId).execute();
     await resetRequestLists(change);

@@ -1,15 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export function speakJson(app: FastifyInstance) {
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops every field that the schema does not name, so no hash can ride along in an answer.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+  });
 
   // Many clients send this content type on every call, bodiless ones included.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -18,7 +18,6 @@ export async function requireSignIn(api: FastifyInstance, database: Database, ca
   api.decorateRequest('tokenHash', '');
 
   api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
     if (request.routeOptions.config.open) return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

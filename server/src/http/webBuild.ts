@@ -1,10 +1,26 @@
 import { extname } from 'node:path';
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 
 const hashedName = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz|\.br)?$/;
 
 export const webBuild: FastifyPluginAsync<{ root: string }> = async (app, { root }) => {
+  await app.register(helmet, {
+    // Guests may reach the server over plain HTTP; a TLS proxy adds its own policy.
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+      },
+    },
+  });
   await app.register(staticFiles, { root, serve: false, preCompressed: true, cacheControl: false });
 
   for (const path of ['/', '/app']) app.get(path, (_request, reply) => reply.redirect('/app/'));

@@ -8,13 +8,12 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
-  type SqliteDatabase,
-  type SqliteStatement,
 } from 'kysely';
 import type { Bulletins, Database } from './database';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrations';
 import type { Schema } from './schema';
+import { withStatementCache } from './sqliteStatements';
 
 class Driver extends SqliteDriver {
   constructor(private readonly file: Sqlite.Database) {
@@ -39,25 +38,14 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function withStatementCache(file: Sqlite.Database): SqliteDatabase {
-  const cache = new Map<string, SqliteStatement>();
-  return {
-    close: () => file.close(),
-    prepare(text) {
-      const statement = cache.get(text) ?? file.prepare(text);
-      // Longer statements are bulk writes, which differ each time.
-      if (text.length < 2000) cache.set(text, statement);
-      return statement;
-    },
-  };
-}
-
 export async function openSqlite(path: string): Promise<Database> {
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered decisions.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // What a savepoint would undo is never needed after a crash.
+  file.pragma('temp_store = MEMORY');
 
   const read = new Kysely<Schema>({
     dialect: {

@@ -1,5 +1,6 @@
 import type { Role } from '@wedding/contract';
 import type { Queries } from '../platform/database';
+import { preparedRow } from '../platform/prepared';
 import { found, Refusal } from '../platform/refusal';
 
 export interface Actor {
@@ -9,13 +10,9 @@ export interface Actor {
 
 export type Access = 'member' | 'manager';
 
-export const findMembership = (db: Queries, { userId, weddingId }: Actor) =>
-  db
-    .selectFrom('memberships')
-    .select('role')
-    .where('userId', '=', userId)
-    .where('weddingId', '=', weddingId)
-    .executeTakeFirst();
+export const findMembership = preparedRow((db, { userId, weddingId }: Actor) =>
+  db.selectFrom('memberships').select('role').where('userId', '=', userId).where('weddingId', '=', weddingId),
+);
 
 export function requireManager(role: Role) {
   if (role !== 'manager') throw new Refusal('managers_only');

@@ -1,5 +1,6 @@
 import type { Role, Topic } from '@wedding/contract';
 import type { Database, Transaction } from '../platform/database';
+import { preparedRow } from '../platform/prepared';
 import { found } from '../platform/refusal';
 import type { Schema } from '../platform/schema';
 import { now } from '../platform/stamps';
@@ -12,6 +13,14 @@ export interface WeddingChange extends Transaction {
   at: string;
 }
 
+const raiseRev = preparedRow((db, { weddingId }: Actor) =>
+  db
+    .updateTable('weddings')
+    .set((eb) => ({ rev: eb('rev', '+', 1) }))
+    .where('id', '=', weddingId)
+    .returningAll(),
+);
+
 /**
  * Updating the wedding's row makes every other writer of that wedding wait until we commit, on both
  * databases and across processes. What is read after it stays true until then.
@@ -20,12 +29,7 @@ export async function lockWedding(
   transaction: Transaction,
   actor: Actor,
 ): Promise<WeddingChange | undefined> {
-  const wedding = await transaction.db
-    .updateTable('weddings')
-    .set((eb) => ({ rev: eb('rev', '+', 1) }))
-    .where('id', '=', actor.weddingId)
-    .returningAll()
-    .executeTakeFirst();
+  const wedding = await raiseRev(transaction.db, actor);
   return wedding && { ...transaction, wedding, actorId: actor.userId, at: now() };
 }
 

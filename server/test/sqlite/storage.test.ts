@@ -29,6 +29,14 @@ test('a write that fails takes nothing from the others in its group, and announc
   expect(announced).toMatchObject([{ userId: 'a' }, { userId: 'c' }]);
 });
 
+test('a cached statement names its columns rightly after a migration', async () => {
+  const run = async (text: string) => (await sql.raw(text).execute(server.database.read)).rows;
+  await run('create table sample as select 1 as one');
+  expect(await run('select *, 3 as three from sample')).toEqual([{ one: 1, three: 3 }]);
+  await run('alter table sample add two default 2');
+  expect(await run('select *, 3 as three from sample')).toEqual([{ one: 1, two: 2, three: 3 }]);
+});
+
 test('a full disk gives 503 and keeps no half of a write, and writes resume once there is room', async () => {
   const world = await openWedding(server.send);
   const tables = `${world.eventPath}/tables`;

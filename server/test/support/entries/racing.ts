@@ -1,7 +1,7 @@
 // The real server with a pause after each query of a write, so that two writes are sure to overlap.
 // With WITHOUT_LOCK set it is the control, which shows that the race tests can fail.
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { KyselyPlugin } from 'kysely';
+import type { CompiledQuery, KyselyPlugin } from 'kysely';
 import type { Database, Queries } from '../../../src/platform/database';
 import { openDatabase } from '../../../src/platform/openDatabase';
 import { readSettings } from '../../../src/platform/settings';
@@ -15,16 +15,16 @@ const pause: KyselyPlugin = {
 const settings = readSettings(process.env);
 const database = await openDatabase(settings);
 
-/** Updates a wedding's row outside the transaction, which lets go of the lock at once. */
-const lettingGo = (transaction: Queries) =>
-  new Proxy(transaction, {
-    get: (db, name: keyof Queries) =>
-      name === 'updateTable'
-        ? (table: any) => (table === 'weddings' ? database.read : db).updateTable(table)
-        : typeof db[name] === 'function'
-          ? db[name].bind(db)
-          : db[name],
+const isLock = ({ sql }: CompiledQuery) => sql.startsWith('update "weddings" set "rev"');
+
+/** Runs the statement that locks a wedding outside the transaction, which lets go of the lock at once. */
+function lettingGo(transaction: Queries) {
+  const execute = transaction.executeQuery.bind(transaction);
+  return Object.assign(transaction, {
+    executeQuery: (query: CompiledQuery) =>
+      isLock(query) ? database.read.executeQuery(query) : execute(query),
   });
+}
 
 const slowly: Database['write'] = (work) =>
   database.write(({ db, announce }) => work({ db: db.withPlugin(pause), announce }));
