@@ -1,0 +1,11 @@
+import type { Member, NewWedding, Role, TimezoneChoice, Wedding } from '@wedding/contract';
+import { list, patch, post } from './client';
+
+export const fetchTimezones = () => list<TimezoneChoice>('/timezones');
+export const fetchWeddings = () => list<Wedding>('/weddings');
+export const createWedding = (wedding: NewWedding) => post<Wedding>('/weddings', wedding);
+export const joinWedding = (code: string) => post<Wedding>('/weddings/join', { code });
+
+export const fetchMembers = (weddingId: string) => list<Member>(`/weddings/${weddingId}/members`);
+export const setRole = (weddingId: string, userId: string, role: Role) =>
+  patch<Member>(`/weddings/${weddingId}/members/${userId}`, { role });

@@ -1,0 +1,88 @@
+import Account from '@mdi/svg/svg/account.svg';
+import AccountGroup from '@mdi/svg/svg/account-group.svg';
+import AlertCircleOutline from '@mdi/svg/svg/alert-circle-outline.svg';
+import ArrowLeft from '@mdi/svg/svg/arrow-left.svg';
+import Broom from '@mdi/svg/svg/broom.svg';
+import Calendar from '@mdi/svg/svg/calendar.svg';
+import CalendarHeart from '@mdi/svg/svg/calendar-heart.svg';
+import Cancel from '@mdi/svg/svg/cancel.svg';
+import Check from '@mdi/svg/svg/check.svg';
+import CheckCircle from '@mdi/svg/svg/check-circle.svg';
+import ChevronDown from '@mdi/svg/svg/chevron-down.svg';
+import ChevronLeft from '@mdi/svg/svg/chevron-left.svg';
+import ChevronRight from '@mdi/svg/svg/chevron-right.svg';
+import ChevronUp from '@mdi/svg/svg/chevron-up.svg';
+import ClockOutline from '@mdi/svg/svg/clock-outline.svg';
+import Close from '@mdi/svg/svg/close.svg';
+import CloseCircle from '@mdi/svg/svg/close-circle.svg';
+import CloudOffOutline from '@mdi/svg/svg/cloud-off-outline.svg';
+import Cog from '@mdi/svg/svg/cog.svg';
+import ContentCopy from '@mdi/svg/svg/content-copy.svg';
+import DeleteOutline from '@mdi/svg/svg/delete-outline.svg';
+import Download from '@mdi/svg/svg/download.svg';
+import FilterVariant from '@mdi/svg/svg/filter-variant.svg';
+import Heart from '@mdi/svg/svg/heart.svg';
+import History from '@mdi/svg/svg/history.svg';
+import KeyboardOutline from '@mdi/svg/svg/keyboard-outline.svg';
+import Logout from '@mdi/svg/svg/logout.svg';
+import Magnify from '@mdi/svg/svg/magnify.svg';
+import Minus from '@mdi/svg/svg/minus.svg';
+import Pencil from '@mdi/svg/svg/pencil.svg';
+import PencilOutline from '@mdi/svg/svg/pencil-outline.svg';
+import Phone from '@mdi/svg/svg/phone.svg';
+import Plus from '@mdi/svg/svg/plus.svg';
+import RadioboxBlank from '@mdi/svg/svg/radiobox-blank.svg';
+import RadioboxMarked from '@mdi/svg/svg/radiobox-marked.svg';
+import ShareVariant from '@mdi/svg/svg/share-variant.svg';
+import SilverwareForkKnife from '@mdi/svg/svg/silverware-fork-knife.svg';
+import SwapHorizontal from '@mdi/svg/svg/swap-horizontal.svg';
+import TableFurniture from '@mdi/svg/svg/table-furniture.svg';
+import ToggleSwitch from '@mdi/svg/svg/toggle-switch.svg';
+import ToggleSwitchOffOutline from '@mdi/svg/svg/toggle-switch-off-outline.svg';
+
+/** MaterialCommunityIcons under their own names, one by one: the whole font weighs 592 KB. */
+export const icons = {
+  account: Account,
+  'account-group': AccountGroup,
+  'alert-circle-outline': AlertCircleOutline,
+  'arrow-left': ArrowLeft,
+  broom: Broom,
+  calendar: Calendar,
+  'calendar-heart': CalendarHeart,
+  cancel: Cancel,
+  check: Check,
+  'check-circle': CheckCircle,
+  'chevron-down': ChevronDown,
+  'chevron-left': ChevronLeft,
+  'chevron-right': ChevronRight,
+  'chevron-up': ChevronUp,
+  'clock-outline': ClockOutline,
+  close: Close,
+  'close-circle': CloseCircle,
+  'cloud-off-outline': CloudOffOutline,
+  cog: Cog,
+  'content-copy': ContentCopy,
+  'delete-outline': DeleteOutline,
+  download: Download,
+  'filter-variant': FilterVariant,
+  heart: Heart,
+  history: History,
+  'keyboard-outline': KeyboardOutline,
+  logout: Logout,
+  magnify: Magnify,
+  minus: Minus,
+  pencil: Pencil,
+  'pencil-outline': PencilOutline,
+  phone: Phone,
+  plus: Plus,
+  'radiobox-blank': RadioboxBlank,
+  'radiobox-marked': RadioboxMarked,
+  'share-variant': ShareVariant,
+  'silverware-fork-knife': SilverwareForkKnife,
+  'swap-horizontal': SwapHorizontal,
+  'table-furniture': TableFurniture,
+  'toggle-switch': ToggleSwitch,
+  'toggle-switch-off-outline': ToggleSwitchOffOutline,
+};
+
+export type IconName = keyof typeof icons;

@@ -1,0 +1,58 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../assets/styles/layout';
+import type { Progress } from '../hooks/useAction';
+import { t } from '../i18n';
+import { AppButton } from './AppButton';
+import { DialogFrame } from './DialogFrame';
+import { Muted } from './Muted';
+import { Problem } from './Problem';
+
+interface Props extends Omit<ComponentProps<typeof DialogFrame>, 'footer'> {
+  yes: string;
+  no?: string;
+  onYes(): void;
+  progress?: Progress;
+  disabled?: boolean;
+  /** The answer was lost, and the app is finding out what happened. */
+  checking?: boolean;
+  children?: ReactNode;
+}
+
+/** A grey no on the left, a pink yes on the right, and how the yes is getting on. */
+export function ActionDialog({
+  yes,
+  no = t('common.cancel'),
+  onYes,
+  progress,
+  disabled,
+  checking,
+  ...frame
+}: Props) {
+  const footer = (
+    <>
+      {checking ? (
+        <Muted role="status" aria-live="polite">
+          {t('connection.checking')}
+        </Muted>
+      ) : null}
+      <Problem error={progress?.error} />
+      <View style={layout.wrap}>
+        <AppButton
+          look="no"
+          label={progress?.busy ? t('common.close') : no}
+          onPress={frame.onClose}
+          style={layout.grow}
+        />
+        <AppButton
+          label={yes}
+          onPress={onYes}
+          busy={progress?.busy}
+          disabled={disabled}
+          style={layout.grow}
+        />
+      </View>
+    </>
+  );
+  return <DialogFrame {...frame} footer={footer} />;
+}

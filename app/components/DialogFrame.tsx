@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius, space } from '../assets/styles/layout';
+import { useAppTheme } from '../assets/styles/theme';
+import { KeyboardAvoidingView } from '../device/keyboard';
+import { Backdrop } from './Backdrop';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Set while the dialog holds typed text, so that a stray tap outside does not lose it. */
+  holdOpen?: boolean;
+  /** Set when `children` scroll by themselves. */
+  ownScrolling?: boolean;
+  /** Stays in sight beneath the content. */
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+/** In the platform's modal, because Paper's lets the keyboard's focus wander behind it on the web. */
+export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, children }: Props) {
+  const { colors } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const heading = (
+    <Text variant="titleLarge" role="heading" aria-level={2}>
+      {title}
+    </Text>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.backdrop }]}>
+        <View style={[layout.fill, styles.stage, { marginTop: top, marginBottom: bottom }]}>
+          <Backdrop onPress={holdOpen ? undefined : onClose} />
+          {/* Takes the first focus on the web, where a field would raise the keyboard unasked. */}
+          <View tabIndex={-1} style={[styles.card, { backgroundColor: colors.elevation.level3 }]}>
+            {ownScrolling ? (
+              <View style={[styles.content, layout.shrink]}>
+                {heading}
+                {children}
+              </View>
+            ) : (
+              <ScrollView
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {heading}
+                {children}
+              </ScrollView>
+            )}
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { justifyContent: 'center', padding: space.m },
+  card: {
+    width: '100%',
+    maxWidth: 480,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    borderRadius: radius.picture,
+  },
+  scroller: { flexGrow: 0 },
+  content: { padding: space.l, paddingBottom: space.s, gap: space.m },
+  footer: { padding: space.l, paddingTop: space.s, gap: space.m },
+});

@@ -1,0 +1,54 @@
+import { useContext, type ReactNode } from 'react';
+import { FlatList, Platform, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { layout, space } from '../assets/styles/layout';
+import { KeyboardAwareScrollView } from '../device/keyboard';
+import { useAction } from '../hooks/useAction';
+
+/** Inside the tabs, the tab bar already keeps content clear of the home bar. */
+function useBottomPadding() {
+  const { bottom } = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return { paddingBottom: space.m + (inTabs ? 0 : bottom) };
+}
+
+/** One centred, scrolling column that stays clear of the keyboard. */
+export function Page({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      style={layout.fill}
+      contentContainerStyle={[layout.column, layout.grow, useBottomPadding()]}
+      keyboardShouldPersistTaps="handled"
+      bottomOffset={space.xl}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+type ListProps<Item> = FlatListProps<Item> & {
+  refresh(): Promise<unknown>;
+  /** Stays at the bottom, within reach of a thumb. */
+  actions?: ReactNode;
+};
+
+/** The same column for a list of any length: only the rows near the screen are drawn. */
+export function ListPage<Item>({ refresh, actions, ...list }: ListProps<Item>) {
+  const pull = useAction(refresh);
+  const bottomPadding = useBottomPadding();
+  return (
+    <View style={layout.fill}>
+      <FlatList
+        contentContainerStyle={[layout.column, layout.grow, !actions && bottomPadding]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        refreshing={pull.busy}
+        onRefresh={pull.run}
+        windowSize={5}
+        {...list}
+      />
+      {actions ? <View style={[layout.column, bottomPadding]}>{actions}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { layout, space, touchTarget } from '../assets/styles/layout';
+import { useAppTheme } from '../assets/styles/theme';
+import { t } from '../i18n';
+import { Icon } from './Icon';
+import { RoundButton } from './RoundButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+}
+
+export function SearchBox({ label, value, onChange }: Props) {
+  const { colors, fonts } = useAppTheme();
+  return (
+    <View style={[layout.row, styles.box, { borderColor: colors.outline }]}>
+      <Icon name="magnify" color={colors.grey} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.grey}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={[styles.input, { color: colors.onSurface, fontFamily: fonts.bodyLarge.fontFamily }]}
+      />
+      {value ? (
+        <RoundButton icon="close" name={t('common.clearSearch')} onPress={() => onChange('')} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { borderWidth: 1, borderRadius: 10, paddingLeft: space.m, gap: 0 },
+  // Below 16, Safari zooms the page when the field gets focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.s,
+    borderRadius: 10,
+    minHeight: touchTarget,
+    fontSize: 16,
+  },
+});

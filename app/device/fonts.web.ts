@@ -1,0 +1,29 @@
+import cyrillicRegular from '@fontsource/montserrat/files/montserrat-cyrillic-400-normal.woff2';
+import cyrillicStrong from '@fontsource/montserrat/files/montserrat-cyrillic-600-normal.woff2';
+import latinRegular from '@fontsource/montserrat/files/montserrat-latin-400-normal.woff2';
+import latinStrong from '@fontsource/montserrat/files/montserrat-latin-600-normal.woff2';
+import latinExtRegular from '@fontsource/montserrat/files/montserrat-latin-ext-400-normal.woff2';
+import latinExtStrong from '@fontsource/montserrat/files/montserrat-latin-ext-600-normal.woff2';
+import ranges from '@fontsource/montserrat/unicode.json';
+
+export const fontFamilies = {
+  regular: 'Montserrat-regular, system-ui, sans-serif',
+  strong: 'Montserrat-strong, system-ui, sans-serif',
+};
+
+const subsets = [
+  { unicodeRange: ranges.cyrillic, regular: cyrillicRegular, strong: cyrillicStrong },
+  { unicodeRange: ranges['latin-ext'], regular: latinExtRegular, strong: latinExtStrong },
+  { unicodeRange: ranges.latin, regular: latinRegular, strong: latinStrong },
+];
+
+/** The browser fetches a subset only when a screen uses its letters, and shows text without waiting. */
+export async function loadFonts() {
+  for (const { unicodeRange, ...files } of subsets) {
+    for (const [weight, file] of Object.entries(files)) {
+      document.fonts.add(
+        new FontFace(`Montserrat-${weight}`, `url("${file}")`, { unicodeRange, display: 'swap' }),
+      );
+    }
+  }
+}

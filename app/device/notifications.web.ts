@@ -1,0 +1,3 @@
+// expo-notifications cannot show a notification in a browser, so every notice becomes a toast.
+export const askToNotify = async () => undefined;
+export const notify = async () => false;

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react';
+import { extendOrder } from '../rules/steadyOrder';
+
+/**
+ * The rows that match, plus those that did when they were shown, so that nothing moves under a thumb.
+ * The order starts afresh when `matches` changes or `tidy` is called.
+ */
+export function useSteadyRows<Row extends { id: string }>(all: Row[], matches: (row: Row) => boolean) {
+  const matching = useMemo(() => all.filter(matches).map(({ id }) => id), [all, matches]);
+  const [shown, setShown] = useState({ matches, order: matching });
+
+  const kept = shown.matches === matches ? shown.order : matching;
+  const order = useMemo(() => extendOrder(kept, matching), [kept, matching]);
+  if (shown.matches !== matches || shown.order !== order) setShown({ matches, order });
+
+  const rows = useMemo(() => {
+    const byId = new Map(all.map((row) => [row.id, row]));
+    return order.flatMap((id) => byId.get(id) ?? []);
+  }, [all, order]);
+
+  return {
+    rows,
+    lingering: rows.length - matching.length,
+    tidy: () => setShown({ matches, order: matching }),
+  };
+}

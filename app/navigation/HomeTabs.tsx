@@ -1,0 +1,81 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconName } from '../assets/icons';
+import { useAppTheme } from '../assets/styles/theme';
+import { Icon } from '../components/Icon';
+import { askToNotify } from '../device/notifications';
+import { t } from '../i18n';
+import { Dining } from '../screens/Dining';
+import { Events } from '../screens/Events';
+import { Manage } from '../screens/Manage';
+import { Profile } from '../screens/Profile';
+import { eventsRead } from '../stores/events';
+import { useNews } from '../stores/notices';
+import { useKeepFresh } from '../stores/reads';
+import { ownReservationsRead, requestsRead } from '../stores/reservations';
+import { userRead, useSession } from '../stores/session';
+import { tablesRead } from '../stores/tables';
+import { useWedding } from '../stores/weddings';
+import type { TabRoutes } from './routes';
+import { WhileFocused } from './WhileFocused';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tab = (title: string, icon: IconName) => ({
+  title,
+  tabBarIcon: ({ color }: { color: string }) => <Icon name={icon} size={26} color={color} />,
+});
+
+export function HomeTabs() {
+  const { id, role } = useWedding();
+  const { colors } = useAppTheme();
+  const { bottom } = useSafeAreaInsets();
+  const isManager = role === 'manager';
+  const hasNews = useNews((news) => news[id]);
+  const justCreated = useSession((session) => session.createdWeddingId === id);
+
+  // Fetched before their tabs are opened, so that they are on the device when the connection goes.
+  useKeepFresh(userRead());
+  useKeepFresh(eventsRead(id));
+  useKeepFresh(ownReservationsRead(id));
+  useKeepFresh(isManager ? requestsRead(id) : undefined);
+  useKeepFresh(isManager ? tablesRead(id) : undefined);
+
+  useEffect(() => {
+    // Without the permission, notices come as toasts.
+    askToNotify().catch(() => undefined);
+  }, []);
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={justCreated && isManager ? 'Manage' : 'Events'}
+      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle: { height: 80 + bottom, paddingTop: 8 },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 20 },
+        tabBarInactiveTintColor: colors.grey,
+        tabBarBadgeStyle: { backgroundColor: colors.news, minWidth: 10, height: 10, top: 0 },
+      }}
+    >
+      <Tabs.Screen name="Events" component={Events} options={tab(t('tabs.events'), 'calendar-heart')} />
+      <Tabs.Screen
+        name="Dining"
+        component={Dining}
+        options={{
+          ...tab(t('tabs.dining'), 'silverware-fork-knife'),
+          ...(hasNews && {
+            tabBarBadge: '',
+            tabBarAccessibilityLabel: t('tabs.news', { tab: t('tabs.dining') }),
+          }),
+        }}
+      />
+      {isManager ? (
+        <Tabs.Screen name="Manage" component={Manage} options={tab(t('tabs.manage'), 'cog')} />
+      ) : null}
+      <Tabs.Screen name="Profile" component={Profile} options={tab(t('tabs.profile'), 'account')} />
+    </Tabs.Navigator>
+  );
+}

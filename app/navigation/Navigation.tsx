@@ -1,0 +1,41 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { Wedding } from '@wedding/contract';
+import { useEffect, useMemo } from 'react';
+import { navigationTheme, useAppTheme } from '../assets/styles/theme';
+import { Pending } from '../components/Pending';
+import { useRead } from '../stores/reads';
+import { useSession } from '../stores/session';
+import { forgetWhatIsOutOfReach, OpenWedding, weddingsRead } from '../stores/weddings';
+import { linkingFrom } from './routes';
+import { Screens } from './Screens';
+
+function Container({ signedIn, wedding }: { signedIn: boolean; wedding?: Wedding }) {
+  const theme = useAppTheme();
+  const first = wedding ? 'Home' : signedIn ? 'Weddings' : 'Welcome';
+  const linking = useMemo(() => linkingFrom(first), [first]);
+  return (
+    <NavigationContainer theme={navigationTheme(theme)} linking={linking}>
+      <Screens signedIn={signedIn} wedding={wedding} />
+    </NavigationContainer>
+  );
+}
+
+function SignedIn() {
+  const { data: weddings, error } = useRead(weddingsRead());
+  const weddingId = useSession((session) => session.weddingId);
+  const wedding = weddings?.find(({ id }) => id === weddingId);
+  useEffect(() => weddings && forgetWhatIsOutOfReach(weddings), [weddings]);
+  if (weddingId && !weddings && !error) return <Pending />;
+
+  // The key starts each wedding on a fresh stack.
+  return (
+    <OpenWedding key={wedding?.id} value={wedding}>
+      <Container signedIn wedding={wedding} />
+    </OpenWedding>
+  );
+}
+
+export function Navigation() {
+  const userId = useSession((session) => session.userId);
+  return userId ? <SignedIn key={userId} /> : <Container signedIn={false} />;
+}

@@ -1,0 +1,102 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { Wedding } from '@wedding/contract';
+import { lazy, Suspense } from 'react';
+import { layout } from '../assets/styles/layout';
+import { Pending } from '../components/Pending';
+import { RoundButton } from '../components/RoundButton';
+import { t } from '../i18n';
+import { CreateWedding } from '../screens/CreateWedding';
+import { forEvent } from '../screens/forEvent';
+import { JoinWedding } from '../screens/JoinWedding';
+import { EventSetup } from '../screens/manage/EventSetup';
+import { Members } from '../screens/manage/Members';
+import { Tables } from '../screens/manage/Tables';
+import { Profile } from '../screens/Profile';
+import { Register } from '../screens/Register';
+import { SignIn } from '../screens/SignIn';
+import { Weddings } from '../screens/Weddings';
+import { Welcome } from '../screens/Welcome';
+import { openWedding } from '../stores/session';
+import { Header } from './Header';
+import { HomeTabs } from './HomeTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+// Only managers need the date pickers, so guests never download them.
+const EventForm = lazy(() => import('../screens/manage/EventForm'));
+const AddEvent = () => <EventForm />;
+const eventScreens = { setup: forEvent(EventSetup), edit: forEvent(EventForm), tables: forEvent(Tables) };
+
+const screenOptions: StackNavigationOptions = {
+  cardStyle: layout.fill,
+  headerMode: 'screen',
+  header: ({ options, back, navigation }) => (
+    <Header
+      title={options.title ?? ''}
+      onBack={back && navigation.goBack}
+      action={options.headerRight?.({ canGoBack: !!back })}
+    />
+  ),
+};
+
+const signedOut = (
+  <>
+    <Stack.Screen name="Welcome" component={Welcome} options={{ headerShown: false, title: t('appName') }} />
+    <Stack.Screen name="SignIn" component={SignIn} options={{ title: t('account.signIn') }} />
+    <Stack.Screen name="Register" component={Register} options={{ title: t('account.register') }} />
+  </>
+);
+
+const choosing = (
+  <>
+    <Stack.Screen
+      name="Weddings"
+      component={Weddings}
+      options={({ navigation }) => ({
+        title: t('weddings.title'),
+        headerRight: () => (
+          <RoundButton
+            icon="account"
+            name={t('tabs.profile')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        ),
+      })}
+    />
+    <Stack.Screen name="JoinWedding" component={JoinWedding} options={{ title: t('weddings.join') }} />
+    <Stack.Screen name="CreateWedding" component={CreateWedding} options={{ title: t('weddings.create') }} />
+    <Stack.Screen name="Account" component={Profile} options={{ title: t('tabs.profile') }} />
+  </>
+);
+
+const managing = (
+  <>
+    <Stack.Screen name="Members" component={Members} options={{ title: t('manage.members') }} />
+    <Stack.Screen name="AddEvent" component={AddEvent} options={{ title: t('manage.addEvent') }} />
+    <Stack.Screen name="EventSetup" component={eventScreens.setup} options={{ title: t('manage.event') }} />
+    <Stack.Screen name="EditEvent" component={eventScreens.edit} options={{ title: t('manage.details') }} />
+    <Stack.Screen name="Tables" component={eventScreens.tables} options={{ title: t('manage.tables') }} />
+  </>
+);
+
+const switchWedding = () => (
+  <RoundButton icon="swap-horizontal" name={t('weddings.switch')} onPress={() => openWedding(undefined)} />
+);
+
+const inWedding = ({ title, role }: Wedding) => (
+  <>
+    <Stack.Screen name="Home" component={HomeTabs} options={{ title, headerRight: switchWedding }} />
+    {role === 'manager' ? managing : null}
+  </>
+);
+
+/** A screen exists only while the user may see it, so losing a role closes what it had opened. */
+export const Screens = ({ signedIn, wedding }: { signedIn: boolean; wedding?: Wedding }) => (
+  <Stack.Navigator
+    screenOptions={screenOptions}
+    screenLayout={({ children }) => <Suspense fallback={<Pending />}>{children}</Suspense>}
+  >
+    {wedding ? inWedding(wedding) : signedIn ? choosing : signedOut}
+  </Stack.Navigator>
+);

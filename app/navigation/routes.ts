@@ -1,0 +1,54 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = Record<'Events' | 'Dining' | 'Manage' | 'Profile', undefined>;
+
+type PlainRoute =
+  | 'Welcome'
+  | 'SignIn'
+  | 'Register'
+  | 'Weddings'
+  | 'JoinWedding'
+  | 'CreateWedding'
+  | 'Account'
+  | 'Members'
+  | 'AddEvent';
+type EventRoute = 'EventSetup' | 'EditEvent' | 'Tables';
+
+export type StackRoutes = Record<PlainRoute, undefined> &
+  Record<EventRoute, { eventId: string }> &
+  Record<'Home', NavigatorScreenParams<TabRoutes> | undefined>;
+
+export type ScreenProps<Route extends keyof StackRoutes> = StackScreenProps<StackRoutes, Route>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation is typed through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+/** Gives each screen an address, so that a browser's Back and Reload work. */
+export const linkingFrom = (initialRouteName: keyof StackRoutes): LinkingOptions<StackRoutes> => ({
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName,
+    screens: {
+      Welcome: 'welcome',
+      SignIn: 'sign-in',
+      Register: 'register',
+      Weddings: 'weddings',
+      JoinWedding: 'join',
+      CreateWedding: 'create',
+      Account: 'account',
+      Home: { screens: { Events: 'events', Dining: 'dining', Manage: 'manage', Profile: 'profile' } },
+      Members: 'manage/members',
+      AddEvent: 'manage/new-event',
+      EventSetup: 'manage/events/:eventId',
+      EditEvent: 'manage/events/:eventId/details',
+      Tables: 'manage/events/:eventId/tables',
+    },
+  },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { layout } from '../assets/styles/layout';
+import { AppButton } from '../components/AppButton';
+import { ChevronRow } from '../components/ChevronRow';
+import { Muted } from '../components/Muted';
+import { ListPage } from '../components/Page';
+import { Pending } from '../components/Pending';
+import { SectionTitle } from '../components/SectionTitle';
+import { useEvents } from '../hooks/useEvents';
+import { t } from '../i18n';
+import { formatDateTime } from '../i18n/times';
+import { useOnline } from '../stores/connection';
+import { JoinCodePanel } from './manage/JoinCodePanel';
+
+export function Manage() {
+  const navigation = useNavigation();
+  const events = useEvents();
+  const online = useOnline();
+  return (
+    <ListPage
+      data={events.data}
+      refresh={events.refresh}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          <JoinCodePanel />
+          <ChevronRow label={t('manage.members')} onPress={() => navigation.navigate('Members')} />
+          <SectionTitle>{t('tabs.events')}</SectionTitle>
+        </View>
+      }
+      ListEmptyComponent={events.data ? <Muted>{t('events.empty')}</Muted> : <Pending {...events} />}
+      renderItem={({ item }) => (
+        <ChevronRow
+          label={item.name}
+          detail={formatDateTime(item.localStart)}
+          onPress={() => navigation.navigate('EventSetup', { eventId: item.id })}
+        />
+      )}
+      actions={
+        <AppButton
+          icon="plus"
+          label={t('manage.addEvent')}
+          disabled={!online}
+          onPress={() => navigation.navigate('AddEvent')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Reservation } from '@wedding/contract';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { AppButton } from '../../components/AppButton';
+import { DialogFrame } from '../../components/DialogFrame';
+import { Muted } from '../../components/Muted';
+import { Pending } from '../../components/Pending';
+import { t } from '../../i18n';
+import { stepOf } from '../../i18n/reservationWords';
+import { formatDateTime } from '../../i18n/times';
+import { useRead } from '../../stores/reads';
+import { historyRead } from '../../stores/reservations';
+
+export function HistoryDialog({ reservation, onClose }: { reservation: Reservation; onClose(): void }) {
+  const history = useRead(historyRead(reservation));
+  return (
+    <DialogFrame
+      title={t('history.title')}
+      onClose={onClose}
+      footer={<AppButton look="no" label={t('common.close')} onPress={onClose} />}
+    >
+      {history.data?.map((step, index) => (
+        <View key={index}>
+          <Text variant="titleSmall">{stepOf(step)}</Text>
+          {step.reason ? <Text>{step.reason}</Text> : null}
+          <Muted small>{formatDateTime(step.localAt)}</Muted>
+        </View>
+      )) ?? <Pending {...history} />}
+    </DialogFrame>
+  );
+}

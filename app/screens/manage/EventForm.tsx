@@ -1,0 +1,84 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { WeddingEvent } from '@wedding/contract';
+import { useEffect, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { ToggleField } from '../../components/forms/ToggleField';
+import { WallClockField } from '../../components/forms/WallClockField';
+import { Muted } from '../../components/Muted';
+import { Page } from '../../components/Page';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { editedFields } from '../../rules/editedFields';
+import { eventForm, toFormValues } from '../../rules/eventForm';
+import { useOnline } from '../../stores/connection';
+import { createEvent, updateEvent } from '../../stores/events';
+import { useWedding } from '../../stores/weddings';
+
+export default function EventForm({ event }: { event?: WeddingEvent }) {
+  const navigation = useNavigation();
+  const wedding = useWedding();
+  const [original] = useState(event);
+  const [savedId, setSavedId] = useState<string>();
+
+  const { form, control, isDirty, progress, submit } = useServerForm({
+    schema: eventForm,
+    initial: toFormValues(original),
+    async save(values) {
+      if (original) await updateEvent(original, editedFields(values, original));
+      setSavedId((original ?? (await createEvent(wedding.id, values))).id);
+    },
+  });
+
+  // In an effect, so that the guard has stood down before the screen is left.
+  useEffect(() => {
+    if (!savedId) return;
+    if (original) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('EventSetup', { eventId: savedId }));
+  }, [savedId, original, navigation]);
+
+  return (
+    <Page>
+      <TextField control={control} name="name" label={t('eventForm.name')} />
+      <TextField control={control} name="venueName" label={t('eventForm.venue')} />
+      <TextField control={control} name="address" label={t('eventForm.address')} />
+      <Controller
+        control={control}
+        name="localStart"
+        render={({ field, fieldState }) => (
+          <WallClockField
+            dateLabel={t('eventForm.startDate')}
+            timeLabel={t('eventForm.startTime')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={(start) => {
+              // Most events end on the day that they start.
+              const end = form.getValues('localEnd');
+              if (!end.date) form.setValue('localEnd', { ...end, date: start.date });
+              field.onChange(start);
+            }}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="localEnd"
+        render={({ field, fieldState }) => (
+          <WallClockField
+            dateLabel={t('eventForm.endDate')}
+            timeLabel={t('eventForm.endTime')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Muted small>{t('eventForm.clock', { zone: wedding.timezone })}</Muted>
+      <ToggleField control={control} name="diningEnabled" label={t('eventForm.dining')} />
+      <SubmitButton label={t('common.save')} progress={progress} disabled={!useOnline()} onPress={submit} />
+      <LeaveGuard active={isDirty && !savedId} />
+    </Page>
+  );
+}

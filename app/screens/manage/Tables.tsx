@@ -1,0 +1,77 @@
+import { tableName, type DiningTable } from '@wedding/contract';
+import { View } from 'react-native';
+import LaidTable from '../../assets/images/laid-table.svg';
+import { layout } from '../../assets/styles/layout';
+import { AppButton } from '../../components/AppButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EditableRow } from '../../components/EditableRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ListPage } from '../../components/Page';
+import { Pending } from '../../components/Pending';
+import { useDialog } from '../../hooks/useDialog';
+import { useSeating } from '../../hooks/useSeating';
+import { t } from '../../i18n';
+import { useOnline } from '../../stores/connection';
+import { deleteTable } from '../../stores/tables';
+import type { EventProps } from '../forEvent';
+import { TableBatchDialog, TableDialog } from './TableDialogs';
+
+type Dialog =
+  { kind: 'batch' } | { kind: 'edit'; table?: DiningTable } | { kind: 'delete'; table: DiningTable };
+
+export function Tables({ event }: EventProps) {
+  const seating = useSeating(event.weddingId);
+  const online = useOnline();
+  const { dialog, open, close } = useDialog<Dialog>();
+  if (!seating.data) return <Pending {...seating} />;
+
+  return (
+    <>
+      <ListPage
+        data={seating.data.tables.filter(({ eventId }) => eventId === event.id)}
+        refresh={seating.refresh}
+        ListEmptyComponent={
+          <EmptyState drawing={LaidTable} title={t('tables.empty')} hint={t('tables.emptyHint')} />
+        }
+        renderItem={({ item: table }) => (
+          <EditableRow
+            label={tableName(table.label)}
+            detail={t('dashboard.freeOf', { free: table.seatsFree, seats: table.seats })}
+            disabled={!online}
+            onEdit={() => open({ kind: 'edit', table })}
+            onDelete={() => open({ kind: 'delete', table })}
+          />
+        )}
+        actions={
+          <View style={layout.wrap}>
+            <AppButton
+              look="tonal"
+              label={t('tables.addMany')}
+              disabled={!online}
+              onPress={() => open({ kind: 'batch' })}
+              style={layout.grow}
+            />
+            <AppButton
+              icon="plus"
+              label={t('tables.add')}
+              disabled={!online}
+              onPress={() => open({ kind: 'edit' })}
+              style={layout.grow}
+            />
+          </View>
+        }
+      />
+      {dialog?.kind === 'batch' ? <TableBatchDialog event={event} onClose={close} /> : null}
+      {dialog?.kind === 'edit' ? <TableDialog event={event} table={dialog.table} onClose={close} /> : null}
+      {dialog?.kind === 'delete' ? (
+        <ConfirmDialog
+          title={t('manage.deleteTitle', { name: tableName(dialog.table.label) })}
+          body={t('tables.deleteBody')}
+          yes={t('common.delete')}
+          action={() => deleteTable(event, dialog.table.id)}
+          onClose={close}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import { isServerUp } from '../api/client';
+
+/** Online means that our server answers. Venue Wi-Fi often reports a connection and carries nothing. */
+export const useConnection = create(() => ({ online: true }));
+
+export const useOnline = () => useConnection((connection) => connection.online);
+
+const recheckMs = 2000;
+let recheck: ReturnType<typeof setTimeout> | undefined;
+let checking = false;
+let answers = 0;
+
+export function markOnline() {
+  answers += 1;
+  clearTimeout(recheck);
+  if (!useConnection.getState().online) useConnection.setState({ online: true });
+}
+
+/** Asks the server whether it is there, and keeps asking for as long as it is not. */
+export async function checkConnection() {
+  if (checking) return;
+  checking = true;
+  clearTimeout(recheck);
+  const answersBefore = answers;
+  const up = await isServerUp();
+  checking = false;
+  if (up || answers > answersBefore) return markOnline();
+  useConnection.setState({ online: false });
+  recheck = setTimeout(checkConnection, recheckMs);
+}

@@ -1,0 +1,49 @@
+import type { LiveSignal } from '@wedding/contract';
+import { LiveNotifier } from '../device/liveNotifier';
+import { watchNetwork } from '../device/network';
+import { checkConnection, markOnline, useConnection } from './connection';
+import type { openInbox } from './notices';
+import { outdate, refreshWatched } from './reads';
+
+type Inbox = Awaited<ReturnType<typeof openInbox>>;
+
+/** Keeps the screens current for one session. Returns how to stop. */
+export function goLive(token: string, inbox: Inbox) {
+  let behind = true;
+
+  function onSignal(message: LiveSignal) {
+    if (message.signal === 'changed') return outdate(message.topic);
+    if (message.signal === 'ready') {
+      markOnline();
+      refreshWatched();
+      behind = true;
+    }
+    // A catch-up that failed is tried again on the next heartbeat.
+    if (behind) {
+      behind = false;
+      inbox.catchUp().catch(() => (behind = true));
+    }
+  }
+
+  // A refused socket is only a hint. A 401 on a read is what signs the user out.
+  const notifier = new LiveNotifier(token, { onSignal, onLost: checkConnection, onRefused: refreshWatched });
+  notifier.onMessage(inbox.receive);
+  notifier.register();
+
+  const stopWatching = watchNetwork(() => {
+    void checkConnection();
+    notifier.register();
+  });
+  const stopFollowing = useConnection.subscribe(({ online }, before) => {
+    if (!online || before.online) return;
+    notifier.register();
+    refreshWatched();
+  });
+
+  return () => {
+    stopWatching();
+    stopFollowing();
+    notifier.close();
+    inbox.close();
+  };
+}

@@ -1,0 +1,75 @@
+import type { Topic } from '@wedding/contract';
+import memoize from 'lodash/memoize';
+import throttle from 'lodash/throttle';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useCache, type Entry } from './cache';
+import { Read, type Source } from './read';
+
+const reads = new Map<string, Read<unknown>>();
+
+/** The same key always gives the same read, so screens share one call and one copy. */
+export function readOf<Data>(source: Source<Data>) {
+  if (!reads.has(source.key)) reads.set(source.key, new Read<unknown>(source));
+  return reads.get(source.key) as Read<Data>;
+}
+
+export function closeReads() {
+  for (const read of reads.values()) read.close();
+  reads.clear();
+}
+
+/** Refreshes what is on screen; the rest refreshes when it is next shown. */
+export function refreshWatched(topic?: Topic) {
+  for (const read of reads.values()) {
+    if (read.watchers > 0 && (!topic || read.source.topic === topic)) void read.refresh();
+  }
+}
+
+const refresherOf = memoize((topic: Topic) => throttle(() => refreshWatched(topic), 100));
+
+/** The first signal acts at once; a burst of them stays under the server's rate limit. */
+export const outdate = (topic: Topic) => refresherOf(topic)();
+
+function watch(read: Read<unknown>) {
+  read.watchers += 1;
+  void read.load();
+  return () => {
+    read.watchers -= 1;
+  };
+}
+
+/** Keeps a read up to date without drawing it. */
+export function useKeepFresh(read: Read<unknown> | undefined) {
+  useEffect(() => read && watch(read), [read]);
+}
+
+export interface ReadState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refresh(): Promise<void>;
+}
+
+export function useRead<Data>(read: Read<Data>): ReadState<Data> {
+  useKeepFresh(read);
+  const data = useCache((entries) => (entries[read.source.key] as Entry<Data> | undefined)?.data);
+  const error = useStore(read.failure, (failure) => failure.error);
+  return { data, error, refresh: () => read.refresh() };
+}
+
+export const useFetchedAt = (read: Read<unknown>) =>
+  useCache((entries) => entries[read.source.key]?.fetchedAt);
+
+export const upsert = <Item extends { id: string }>(items: Item[], item: Item) =>
+  items.some(({ id }) => id === item.id)
+    ? items.map((old) => (old.id === item.id ? item : old))
+    : [...items, item];
+
+/** Shows a saved record at once, then lets the server put the list in order. */
+export function showSaved<Item extends { id: string }>(read: Read<Item[]>, ...saved: Item[]) {
+  read.edit((items) => saved.reduce(upsert, items));
+  void read.refresh();
+}
+
+export const showDeleted = <Item extends { id: string }>(read: Read<Item[]>, id: string) =>
+  read.edit((items) => items.filter((item) => item.id !== id));

@@ -1,0 +1,68 @@
+import type { DiningTable, Notice, Reservation, Wedding, WeddingEvent } from '@wedding/contract';
+
+export const wedding: Wedding = { id: 'w', title: 'Maya & Tom', timezone: 'Asia/Kolkata', role: 'guest' };
+
+export const event: WeddingEvent = {
+  id: 'e',
+  weddingId: 'w',
+  name: 'Reception',
+  venueName: 'Lakeside Hall',
+  address: '4 Ulsoor Road',
+  lat: null,
+  lon: null,
+  startsAt: '2090-12-14T14:00:00.000Z',
+  endsAt: '2090-12-14T18:00:00.000Z',
+  localStart: '2090-12-14T19:30',
+  localEnd: '2090-12-14T23:30',
+  diningEnabled: true,
+};
+
+export const table = (label: string, seats: number): DiningTable => ({
+  id: `t${label}`,
+  eventId: 'e',
+  label,
+  seats,
+  seatsFree: seats,
+});
+
+export const reservation = (changes: Partial<Reservation> = {}): Reservation => ({
+  id: 'r',
+  weddingId: 'w',
+  eventId: 'e',
+  eventName: 'Reception',
+  guestId: 'me',
+  partySize: 4,
+  preferredTableId: null,
+  preferenceNote: '',
+  status: 'pending',
+  tableId: null,
+  tableLabel: null,
+  rejectReason: null,
+  cancelCause: null,
+  decidedBy: null,
+  decidedByName: null,
+  rev: 1,
+  createdAt: '2090-01-01T00:00:00.000Z',
+  updatedAt: '2090-01-01T00:00:00.000Z',
+  guest: { firstName: 'Gita', lastName: 'Rao', phone: '+919812345678' },
+  ...changes,
+});
+
+export const confirmedAt = (label: string, changes: Partial<Reservation> = {}) =>
+  reservation({
+    status: 'confirmed',
+    tableId: `t${label}`,
+    tableLabel: label,
+    decidedByName: 'Ben Okafor',
+    rev: 2,
+    ...changes,
+  });
+
+export const notice = (id: string): Notice => ({
+  id,
+  weddingId: 'w',
+  kind: 'confirmed',
+  text: `Notice ${id}`,
+  reservationId: 'r',
+  createdAt: '',
+});

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { closeCache, openCache } from '../../stores/cache';
+import { useConnection } from '../../stores/connection';
+import { closeReads } from '../../stores/reads';
+import { useSession } from '../../stores/session';
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  closeReads();
+  await AsyncStorage.clear();
+  await openCache('me');
+  useSession.setState({ userId: 'me' });
+  useConnection.setState({ online: true });
+});
+
+afterAll(closeCache);
