@@ -1,0 +1,193 @@
+import { readFileSync } from 'node:fs';
+import { must } from '../server/test/support/world';
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  choose,
+  dialog,
+  enter,
+  field,
+  filterBy,
+  ownCard,
+  requestOf,
+  tab,
+  text,
+} from './support/steps';
+
+test('two managers race: the second sees “Already decided.” and who won', async ({ newPhone, world }) => {
+  await world.addTable('3', 6);
+  const guest = await world.addGuest();
+  await world.ask(guest, 2);
+  const first = await enter(await newPhone(), world.manager, 'Dining');
+  const second = await enter(await newPhone(), await world.addManager(), 'Dining');
+
+  await button(second, 'Reject').click();
+  await field(second, 'Reason (optional)').fill('We are full');
+  await button(first, 'Accept').click();
+  await button(first, 'Confirm').click();
+  await expect(requestOf(first, 'Gita Rao')).toContainText('Confirmed');
+  await button(dialog(second), 'Reject').click();
+
+  await expect(dialog(second)).toContainText(/Already decided\..*Table 3, confirmed by Asha Mehta/);
+  await button(second, 'OK').click();
+  await expect(requestOf(second, 'Gita Rao')).toContainText('Confirmed');
+  expect((await must(guest.get('/reservations/mine'))).items[0].status).toBe('confirmed');
+});
+
+test('a seated party is moved, then unseated with a reason, and the guest follows it all', async ({
+  newPhone,
+  world,
+}) => {
+  const { guest } = await world.seat(4, await world.addTable('1', 4));
+  await world.addTable('Garden', 6);
+  const phone = await enter(await newPhone(), guest, 'Events');
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+
+  await tab(page, 'Tables').click();
+  await expect(requestOf(page, 'Table 1')).toContainText(/4 of 4 seated.*Gita Rao/);
+  await button(page, 'Move Gita Rao').click();
+  await button(page, 'Confirm').click();
+  await expect(requestOf(page, 'Garden')).toContainText('4 of 6 seated');
+  await tab(phone, 'Dining, with news').click();
+  await expect(ownCard(phone)).toContainText('Garden');
+
+  await tab(page, 'Requests').click();
+  await filterBy(page, 'Status', 'Confirmed');
+  await button(page, 'Unseat').click();
+  await button(page, 'Reject confirmed party').click();
+  await expect(dialog(page)).toContainText('Give a reason');
+  await field(page, 'Reason').fill('The garden is flooded');
+  await button(page, 'Reject confirmed party').click();
+  await expect(ownCard(phone)).toContainText('RejectedThe garden is flooded');
+
+  await button(phone, 'History').click();
+  await expect(dialog(phone)).toContainText(
+    /Gita Rao asked.*confirmed Table 1.*moved the party to Garden.*Asha Mehta rejected it/,
+  );
+});
+
+test('a guest names a table, which the picker preselects, and cancels after being asked', async ({
+  newPhone,
+  world,
+}) => {
+  await world.addTable('1', 2);
+  await world.addTable('2', 3);
+  const phone = await enter(await newPhone(), await world.addGuest(), 'Dining');
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+
+  await button(phone, 'New request').click();
+  await button(phone, 'One person more').click({ clickCount: 2 });
+  await expect(dialog(phone)).toContainText('No single table holds 4.');
+  await button(phone, 'One person fewer').click({ clickCount: 2 });
+  await choose(phone, 'Table preference', /Table 2/);
+  await button(phone, 'Send request').dblclick();
+
+  await button(page, 'Accept').click();
+  await expect(page.getByRole('radio', { checked: true })).toContainText('Table 2');
+  await button(phone, 'Cancel request').click();
+  await button(dialog(phone), 'Cancel request').click();
+  await expect(ownCard(phone)).toContainText('Cancelled');
+  await expect(phone.getByTestId('own-reservation')).toHaveCount(1);
+  await button(page, 'Confirm').click();
+  await expect(dialog(page)).toContainText(/Already decided\..*The guest cancelled/);
+});
+
+test('rows keep their place when news arrives, and only the change is fetched', async ({
+  newPhone,
+  world,
+}) => {
+  const table = await world.addTable('1', 8);
+  const [accepted, rejected] = [
+    await world.ask(await world.addGuest('A', 'One'), 2),
+    await world.ask(await world.addGuest('B', 'Two'), 3),
+  ];
+  await world.ask(await world.addGuest('C', 'Three'), 1);
+  const page = await enter(
+    await newPhone({ viewport: { width: 390, height: 1200 } }),
+    world.manager,
+    'Dining',
+  );
+  const before = await requestOf(page, 'C Three').boundingBox();
+
+  const fetched = page.waitForResponse(
+    async (response) => response.url().includes('since=') && (await response.json()).items.length > 0,
+  );
+  await must(world.accept(accepted, table));
+  expect((await (await fetched).json()).items).toMatchObject([{ id: accepted.id }]);
+  await must(
+    world.manager.patch(`/reservations/${rejected.id}`, { action: 'reject', reason: 'Long. '.repeat(30) }),
+  );
+  await world.ask(await world.addGuest('D', 'Four'), 4);
+
+  await expect(page.getByTestId('totals')).toHaveText('5People waiting2Seated6Seats free');
+  expect(await requestOf(page, 'C Three').boundingBox()).toEqual(before);
+  await button(page, /^Clear decided/).click();
+  await expect(page.getByTestId('request')).toHaveText([/C Three/, /D Four/]);
+});
+
+test('search ignores case and accents, and numbers tell namesakes apart', async ({ newPhone, world }) => {
+  const namesakes = [await world.addGuest('Zoë', 'Müller'), await world.addGuest('Zoë', 'Müller')];
+  for (const guest of [...namesakes, await world.addGuest()]) await world.ask(guest, 2);
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+
+  await field(page, 'Search by name or number').fill('MULLER zoe');
+  await expect(page.getByTestId('request')).toHaveCount(2);
+  await field(page, 'Search by name or number').fill(`0${namesakes[1]!.phone.slice(3)}`);
+  await expect(page.getByTestId('request')).toHaveText([new RegExp(namesakes[1]!.phone.slice(-5))]);
+});
+
+test('the seating list downloads with its byte order mark', async ({ newPhone, world }) => {
+  await world.seat(2, await world.addTable('1', 8), await world.addGuest('प्रिया', 'Nair'));
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+  await tab(page, 'Tables').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Seating list').click()]);
+  expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\uFEFFTable.*\r\n1,प्रिया,Nair,2/);
+});
+
+test('tables are added many at once, and deleting says what it affects', async ({ newPhone, world }) => {
+  const { guest } = await world.seat(4, await world.addTable('1', 8));
+  await world.ask(await world.addGuest(), 2);
+  const phone = await enter(await newPhone(), guest, 'Dining');
+  const page = await enter(await newPhone(), world.manager, 'Manage');
+  await button(page, /^Reception/).click();
+  await button(page, /^Tables/).click();
+
+  await button(page, 'Add many').click();
+  await field(page, 'Number of tables').fill('20');
+  await button(page, 'Add').click();
+  await button(page, 'Delete Table 1').click();
+  await button(page, 'Delete').click();
+  await expect(dialog(page)).toContainText('Guests are seated at this table. Move them first.');
+  await button(page, 'Cancel').click();
+  await button(page, 'Delete Table 2').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Table 2')).toBeHidden();
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^Tables/)).toContainText('20 tables');
+  await button(page, 'Delete event').click();
+  await expect(dialog(page)).toContainText('1 confirmed, 1 pending');
+  await button(page, 'Delete').click();
+  await expect(text(page, 'No events scheduled.')).toBeVisible();
+  await expect(ownCard(phone)).toContainText(/Reception.*Cancelled.*This event was removed/);
+});
+
+test('a role takes effect on the other phone at once, and a lost one takes its cached numbers along', async ({
+  newPhone,
+  world,
+}) => {
+  const other = await world.addGuest('Ben', 'Okafor');
+  const phone = await enter(await newPhone(), other, 'Dining');
+  const page = await enter(await newPhone(), world.manager, 'Manage');
+  await world.ask(world.manager, 2);
+  const stored = () => phone.evaluate(() => JSON.stringify(localStorage));
+
+  await button(page, 'Members').click();
+  await page.getByRole('switch', { name: 'Ben Okafor is a manager' }).click();
+  await expect(requestOf(phone, 'Asha Mehta')).toBeVisible();
+  await expect.poll(stored).toContain(world.manager.phone);
+
+  await page.getByRole('switch', { name: 'Ben Okafor is a manager' }).click();
+  await expect(tab(phone, 'Manage')).toHaveCount(0);
+  await expect.poll(stored).not.toContain(world.manager.phone);
+});

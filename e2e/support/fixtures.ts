@@ -1,0 +1,60 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { startProcess } from '../../server/test/support/nodeProcess';
+import { sendTo } from '../../server/test/support/processes';
+import { openWedding, type Send } from '../../server/test/support/world';
+
+export { expect };
+
+/** The built server on a real database file. */
+export async function startServer(settings: Record<string, string> = {}) {
+  const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'wedding-e2e-'));
+  const server = await startProcess('dist/server/main.js', { DATA_DIR: dataDir, ...settings });
+  async function discard() {
+    await server.stop('SIGKILL');
+    rmSync(dataDir, { recursive: true, force: true });
+  }
+  return { ...server, dataDir, discard, send: sendTo(server.origin) };
+}
+
+interface Fixtures {
+  /** Opens the app in a browser of its own, as on another person's phone. */
+  newPhone(options?: BrowserContextOptions): Promise<Page>;
+  /** A wedding with a manager and a dining event, set up through the API. */
+  world: Awaited<ReturnType<typeof openWedding>>;
+}
+
+export const test = base.extend<Fixtures, { server: { origin: string; send: Send } }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.discard();
+    },
+    { scope: 'worker' },
+  ],
+
+  world: async ({ server }, provide) => provide(await openWedding(server.send)),
+
+  async newPhone({ browser, server }, provide) {
+    const contexts: BrowserContext[] = [];
+    const crashes: Error[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ baseURL: server.origin, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      return page.on('pageerror', (error) => crashes.push(error));
+    });
+    for (const context of contexts) await context.close();
+    expect(crashes).toEqual([]);
+  },
+});

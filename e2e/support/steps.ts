@@ -1,0 +1,55 @@
+import type { Locator, Page } from '@playwright/test';
+import { password } from '../../server/test/support/world';
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+export const field = (scope: Page | Locator, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
+export const dialog = (page: Page) => page.getByRole('dialog').last();
+export const text = (scope: Page | Locator, words: string) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+export const requestOf = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+export const ownCard = (page: Page) => page.getByTestId('own-reservation').first();
+
+export async function signIn(page: Page, person: { phone: string; password?: string }) {
+  await page.goto('/');
+  await button(page, 'Sign in').click();
+  await field(page, 'Mobile number').fill(person.phone);
+  await field(page, 'Password').fill(person.password ?? password);
+  await field(page, 'Password').press('Enter');
+  await page.getByRole('heading', { name: 'Weddings' }).waitFor();
+  return page;
+}
+
+/** Signs in, opens the wedding and goes to one of its tabs. */
+export async function enter(page: Page, person: { phone: string; password?: string }, tabName: string) {
+  await signIn(page, person);
+  await button(page, /Maya & Tom/).click();
+  await tab(page, tabName).click();
+  return page;
+}
+
+export async function fillRegistration(page: Page, phone: string) {
+  await page.goto('/');
+  await button(page, 'Register').click();
+  const values = {
+    'Mobile number': phone,
+    'First name': 'Kamala',
+    'Last name': 'Iyer',
+    Password: password,
+    'Confirm password': password,
+  };
+  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+}
+
+export async function choose(page: Page, picker: string, option: RegExp, search?: string) {
+  await button(page, new RegExp(`^${picker}.*:`)).click();
+  if (search) await field(dialog(page), 'Search').fill(search);
+  await page.getByRole('radio', { name: option }).click();
+}
+
+export async function filterBy(page: Page, filter: string, option: string) {
+  await button(page, new RegExp(`^${filter}:`)).click();
+  await page.getByRole('menuitem', { name: option }).click();
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { installedBrowser } from './scripts/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // Never the weddings' zone, so that a time shown on the wrong clock is caught.
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: installedBrowser },
+  },
+});
