@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { expect } from 'vitest';
+import { dinner } from './dinner';
+
+export { dinner };
 
 export interface Answer {
   status: number;
@@ -14,15 +17,6 @@ export type Send = (
 
 export const password = 'correct horse 1';
 export const freshPhone = () => `+9198${String(randomInt(100_000_000)).padStart(8, '0')}`;
-
-export const dinner = {
-  name: 'Reception',
-  venueName: 'Lakeside Hall',
-  address: '4 Ulsoor Road',
-  startsAt: '2090-12-14T14:00:00Z',
-  endsAt: '2090-12-14T18:00:00Z',
-  diningEnabled: true,
-};
 
 export function clientOf(send: Send, token?: string) {
   const call =
