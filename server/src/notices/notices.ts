@@ -1,15 +1,20 @@
 import { limits, type Notice } from '@wedding/contract';
 import { insertAll, type Database, type Queries } from '../platform/database';
 import { toPage } from '../platform/paging';
+import { prepared } from '../platform/prepared';
+import type { Schema } from '../platform/schema';
 import { newId } from '../platform/stamps';
 import type { WeddingChange } from '../weddings/lock';
 
 export type Draft = Pick<Notice, 'kind' | 'text' | 'reservationId'> & { userId: string };
 
+const insertOne = prepared((db, notice: Schema['notices']) => db.insertInto('notices').values(notice));
+
 /** Stored in the transaction of the change that they tell of, so there is never one without the other. */
 export async function storeNotices({ db, announce, wedding, at }: WeddingChange, drafts: Draft[]) {
   const notices = drafts.map((draft) => ({ ...draft, id: newId(), weddingId: wedding.id, createdAt: at }));
-  await insertAll(db, 'notices', notices);
+  const only = notices.length === 1 && notices[0];
+  await (only ? insertOne(db, only) : insertAll(db, 'notices', notices));
   for (const { id, userId } of notices) announce({ type: 'notice', userId, noticeId: id });
 }
 

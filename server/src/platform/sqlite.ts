@@ -43,6 +43,8 @@ export async function openSqlite(path: string): Promise<Database> {
   file.pragma('journal_mode = WAL');
   // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered decisions.
   file.pragma('synchronous = FULL');
+  // A longer log (16 MB) means that a page which many writes touch is copied back less often.
+  file.pragma('wal_autocheckpoint = 4000');
   file.pragma('foreign_keys = ON');
   // What a savepoint would undo is never needed after a crash.
   file.pragma('temp_store = MEMORY');
