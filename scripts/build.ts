@@ -2,8 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { build } from 'esbuild';
-import manifest from '../package.json';
+import { bundleServer } from '../server/bundle';
 import { run } from './run';
 
 const notSource = /^(\.|node_modules$|test$|android$|ios$)/;
@@ -34,17 +33,7 @@ async function refresh(name: string, inputs: string[], make: (folder: string) =>
   writeFileSync(stampFile, stamp);
 }
 
-await refresh('server', ['server/src'], (outdir) =>
-  build({
-    entryPoints: ['server/src/main.ts'],
-    outdir,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: Object.keys(manifest.dependencies),
-  }),
-);
+await refresh('server', ['server'], bundleServer);
 
 await refresh('web', ['app'], (folder) => {
   run(`npx expo export --platform web --output-dir ../${folder}`, 'app');
