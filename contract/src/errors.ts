@@ -23,6 +23,8 @@ export const refusals = {
   dining_closed: [422, 'This event is not taking table requests.'],
   wrong_table: [422, 'That table is not one of this event’s.'],
   seats_in_use: [422, 'More guests than that are seated at this table. Move some first.'],
+  not_one_face: [422, 'Take a selfie with just your face visible.'],
+  too_far: [422, 'Take a selfie with just your face visible.'],
   key_reused: [422, 'This Idempotency-Key was already used for a different write.'],
   too_many_tries: [429, 'Too many tries. Wait a minute and try again.'],
   internal: [500, 'Something went wrong on the server.'],

@@ -5,6 +5,7 @@ export * from './fields';
 export * from './limits';
 export * from './notices';
 export * from './phone';
+export * from './photos';
 export * from './reservations';
 export * from './tables';
 export * from './transitions';

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { limits } from './limits';
+
+export const photo = z.object({
+  id: z.string(),
+  weddingId: z.string(),
+  uploaderId: z.string(),
+  mediaUrl: z.string(),
+  thumbnailUrl: z.string(),
+  width: z.number(),
+  height: z.number(),
+  takenAt: z.string().nullable(),
+  matchState: z.enum(['queued', 'processing', 'done', 'failed']),
+  hidden: z.boolean(),
+  createdAt: z.string(),
+});
+export type Photo = z.infer<typeof photo>;
+
+export const photoChanges = z.object({ hidden: z.boolean({ error: 'Hidden must be true or false.' }) });
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Shrinks to the longest side that is kept. No picture is enlarged. */
+export function storedSize({ width, height }: Size): Size {
+  const scale = Math.min(1, limits.photoSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+export type SelfieFault = 'not_one_face' | 'too_far';
+
+/** The selfie rule, for the device's detector and the server's alike. */
+export function selfieFault(faces: Size[], picture: Size): SelfieFault | undefined {
+  const [face, ...others] = faces;
+  if (!face || others.length > 0) return 'not_one_face';
+  const share = (face.width * face.height) / (picture.width * picture.height);
+  return share < limits.selfieFaceShare ? 'too_far' : undefined;
+}
