@@ -3,6 +3,7 @@ export * from './errors';
 export * from './events';
 export * from './fields';
 export * from './limits';
+export * from './menus';
 export * from './notices';
 export * from './phone';
 export * from './photos';

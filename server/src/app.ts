@@ -5,6 +5,7 @@ import { fastify, LogController } from 'fastify';
 import { accountRoutes } from './accounts/routes';
 import { reservationRoutes } from './dining/reservationRoutes';
 import { tableRoutes } from './dining/tableRoutes';
+import { menuRoutes } from './events/menuRoutes';
 import { eventRoutes } from './events/routes';
 import { answerErrors } from './http/errors';
 import { healthRoutes } from './http/health';
@@ -23,6 +24,7 @@ const features = [
   accountRoutes,
   weddingRoutes,
   eventRoutes,
+  menuRoutes,
   tableRoutes,
   reservationRoutes,
   noticeRoutes,
@@ -46,6 +48,7 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
   const app = fastify({
     logger: { level: settings.LOG_LEVEL },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
     bodyLimit: limits.jsonBytes,
     frameworkErrors: answerErrors(database),
   });

@@ -7,6 +7,7 @@ import type { Schema } from '../platform/schema';
 import { newId, now } from '../platform/stamps';
 import { announceChange, lockWeddingsOf } from '../weddings/lock';
 import { dropMember } from '../weddings/members';
+import { checkNotPaused, countMiss, forgiveMisses } from './guesses';
 import { changeAccount } from './lock';
 import { endSessions, startSession } from './sessions';
 
@@ -34,6 +35,8 @@ export async function register(database: Database, { password, ...person }: Regi
 }
 
 export async function signIn(database: Database, { phone, password }: Credentials): Promise<Session> {
+  const subject = `password:${phone}` as const;
+  await checkNotPaused(database.read, subject);
   const known = await database.read
     .selectFrom('users')
     .selectAll()
@@ -41,10 +44,15 @@ export async function signIn(database: Database, { phone, password }: Credential
     .executeTakeFirst();
   // An unknown number costs a hash too, so the answer's timing says nothing.
   const matches = await (known ? verify(known.passwordHash, password) : hash(password));
-  if (!known || !matches) throw new Refusal('wrong_credentials');
+  if (!known || !matches) {
+    await countMiss(database, subject);
+    throw new Refusal('wrong_credentials');
+  }
 
   return changeAccount(database, known.id, async ({ db }, account) => {
     if (account.passwordHash !== known.passwordHash) throw new Refusal('wrong_credentials');
+    await checkNotPaused(db, subject);
+    await forgiveMisses(db, subject);
     return { token: await startSession(db, account.id), user: toUser(account) };
   });
 }

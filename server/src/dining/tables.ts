@@ -1,28 +1,17 @@
 import { limits, type DiningTable, type NewTable, type TableBatch } from '@wedding/contract';
+import { changeWithinEvent } from '../events/lock';
 import { readEvent } from '../events/queries';
 import type { Database } from '../platform/database';
 import { naturalOrder } from '../platform/naturalOrder';
 import { found, refuseAbove, Refusal } from '../platform/refusal';
 import { newId } from '../platform/stamps';
 import { checkAccess, type Actor } from '../weddings/access';
-import { announceChange, changeWedding, type WeddingChange } from '../weddings/lock';
+import type { WeddingChange } from '../weddings/lock';
 import { findTable, selectTables } from './queries';
 import { resetRequestLists } from './requestList';
 
 // Through upper case first, so that "Straße" meets "STRASSE".
 const keyOf = (label: string) => label.toUpperCase().toLowerCase();
-
-const changeTables = <Result>(
-  database: Database,
-  actor: Actor,
-  eventId: string,
-  work: (change: WeddingChange) => Promise<Result>,
-) =>
-  changeWedding(database, actor, 'manager', async (change) => {
-    await readEvent(change.db, actor.weddingId, eventId);
-    announceChange(change, 'tables');
-    return work(change);
-  });
 
 async function labelKeys({ db }: WeddingChange, eventId: string) {
   const rows = await db
@@ -55,7 +44,7 @@ export async function listTables({ read }: Database, actor: Actor, eventId?: str
 }
 
 export const createTable = (database: Database, actor: Actor, eventId: string, table: NewTable) =>
-  changeTables(database, actor, eventId, async (change) => {
+  changeWithinEvent(database, actor, eventId, 'tables', async (change) => {
     const [created] = await insertTables(change, eventId, await labelKeys(change, eventId), [table]);
     return found(created);
   });
@@ -67,7 +56,7 @@ export const createTableBatch = (
   eventId: string,
   { count, seats }: TableBatch,
 ) =>
-  changeTables(database, actor, eventId, async (change) => {
+  changeWithinEvent(database, actor, eventId, 'tables', async (change) => {
     const taken = await labelKeys(change, eventId);
     const highest = Math.max(
       0,
@@ -91,7 +80,7 @@ export const updateTable = (
   { eventId, tableId }: TableAddress,
   changes: Partial<NewTable>,
 ) =>
-  changeTables(database, actor, eventId, async (change): Promise<DiningTable> => {
+  changeWithinEvent(database, actor, eventId, 'tables', async (change): Promise<DiningTable> => {
     const table = found(await findTable(change.db, { eventId, tableId }));
     const { label = table.label, seats = table.seats } = changes;
     const seatsFree = table.seatsFree + seats - table.seats;
@@ -111,7 +100,7 @@ export const updateTable = (
   });
 
 export const deleteTable = (database: Database, actor: Actor, { eventId, tableId }: TableAddress) =>
-  changeTables(database, actor, eventId, async (change) => {
+  changeWithinEvent(database, actor, eventId, 'tables', async (change) => {
     const table = found(await findTable(change.db, { eventId, tableId }));
     if (table.seatsFree < table.seats) throw new Refusal('table_in_use');
     await change.db.deleteFrom('diningTables').where('id', '=', tableId).execute();

@@ -74,6 +74,5 @@ export const deleteEvent = (database: Database, actor: Actor, eventId: string) =
   changeWedding(database, actor, 'manager', async (change) => {
     await releaseEvent(change, await readEvent(change.db, change.wedding.id, eventId));
     await change.db.deleteFrom('events').where('id', '=', eventId).execute();
-    announceChange(change, 'events');
-    announceChange(change, 'tables');
+    for (const topic of ['events', 'tables', 'menus'] as const) announceChange(change, topic);
   });

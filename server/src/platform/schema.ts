@@ -1,4 +1,4 @@
-import type { CancelCause, HistoryEntry, Notice, Role, Status } from '@wedding/contract';
+import type { CancelCause, Dish, HistoryEntry, Notice, Role, Status } from '@wedding/contract';
 
 // SQLite binds neither booleans nor dates, so both databases hold flags as 0 or 1 and instants as ISO text.
 export type Flag = 0 | 1;
@@ -16,6 +16,7 @@ export interface Schema {
     createdAt: string;
   };
   sessions: { tokenHash: string; userId: string; createdAt: string };
+  misses: { subject: string; count: number; lastAt: string };
   weddings: {
     id: string;
     title: string;
@@ -41,6 +42,8 @@ export interface Schema {
     endsAt: string;
     diningEnabled: Flag;
   };
+  /** `allergens` is a JSON list. */
+  dishes: Omit<Dish, 'vegetarian' | 'allergens'> & { vegetarian: Flag; allergens: string };
   diningTables: { id: string; eventId: string; label: string; labelKey: string; seats: number };
   reservations: {
     id: string;

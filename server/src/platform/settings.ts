@@ -6,6 +6,7 @@ function whole(min: number, max: number) {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 }
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const logLevels = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 const schema = z.object({
@@ -17,6 +18,14 @@ const schema = z.object({
     .regex(/^(postgres(ql)?:\/\/|:memory:$)/, 'must start with postgres:// or be :memory:')
     .optional(),
   RATE_LIMIT: whole(1, Number.MAX_SAFE_INTEGER).default(1200),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .refine(
+      (list) => list.every((address) => proxyAddress.safeParse(address).success),
+      'must list IP addresses or ranges, separated by commas',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(logLevels, `must be one of ${logLevels.join(', ')}`).default('info'),
 });
 

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { actorOf, byId, created, noContent, ok, type Routes } from '../http/routing';
 import { listMembers, removeMember, setRole } from './members';
 import { listTimezones } from './timezones';
-import { createWedding, joinWedding, listWeddings } from './weddings';
+import { createWedding, joinWedding, listWeddings, replaceJoinCode } from './weddings';
 
 const byMember = byId.extend({ userId: id });
 
@@ -41,6 +41,12 @@ export const weddingRoutes: Routes = async (api, { database }) => {
     '/weddings/join',
     { schema: { summary: 'Join with a code', body: joinRequest, response: ok(wedding) } },
     (request) => joinWedding(database, request.userId, request.body.code),
+  );
+
+  api.post(
+    '/weddings/:id/join-code',
+    { schema: { summary: 'Replace the join code (managers)', params: byId, response: ok(wedding) } },
+    (request) => replaceJoinCode(database, actorOf(request)),
   );
 
   api.get(

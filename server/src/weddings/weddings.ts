@@ -1,13 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { joinCodeAlphabet, limits, type NewWedding, type Role, type Wedding } from '@wedding/contract';
+import { checkNotPaused, countMiss } from '../accounts/guesses';
 import { changeAccount } from '../accounts/lock';
 import type { Database, Queries } from '../platform/database';
 import { invalidField, refuseAbove, Refusal } from '../platform/refusal';
 import type { Schema } from '../platform/schema';
 import { newId, now } from '../platform/stamps';
 import { isTimezone } from '../platform/wallClock';
-import { findMembership } from './access';
-import { announceChange, lockWedding } from './lock';
+import { findMembership, type Actor } from './access';
+import { announceChange, changeWedding, lockWedding } from './lock';
 import { countMembers } from './members';
 
 const toWedding = ({ id, title, timezone, joinCode }: Schema['weddings'], role: Role): Wedding => ({
@@ -66,11 +67,27 @@ export function createWedding(database: Database, userId: string, { title, timez
   });
 }
 
-export const joinWedding = (database: Database, userId: string, code: string) =>
-  changeAccount(database, userId, async (transaction) => {
+export const replaceJoinCode = (database: Database, actor: Actor) =>
+  changeWedding(database, actor, 'manager', async (change) => {
+    const joinCode = await unusedJoinCode(change.db);
+    await change.db.updateTable('weddings').set({ joinCode }).where('id', '=', actor.weddingId).execute();
+    announceChange(change, 'weddings', 'managers');
+    return toWedding({ ...change.wedding, joinCode }, 'manager');
+  });
+
+export async function joinWedding(database: Database, userId: string, code: string) {
+  // A right code forgives no misses: a guesser could otherwise start afresh by joining their own wedding.
+  const subject = `joinCode:${userId}` as const;
+  const match = await findByCode(database.read, code);
+  if (!match) {
+    await countMiss(database, subject);
+    throw new Refusal('unknown_code');
+  }
+
+  return changeAccount(database, userId, async (transaction) => {
     const { db } = transaction;
-    const match = await findByCode(db, code);
-    const change = match && (await lockWedding(transaction, { userId, weddingId: match.id }));
+    await checkNotPaused(db, subject);
+    const change = await lockWedding(transaction, { userId, weddingId: match.id });
     // Compared again under the lock, in case the code was replaced meanwhile.
     if (change?.wedding.joinCode !== code) throw new Refusal('unknown_code');
 
@@ -87,3 +104,4 @@ export const joinWedding = (database: Database, userId: string, code: string) =>
     change.announce({ type: 'userChanged', userId, topic: 'weddings' });
     return toWedding(change.wedding, 'guest');
   });
+}

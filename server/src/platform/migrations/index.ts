@@ -1,6 +1,7 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Queries } from '../database';
 import { reservations } from './001-reservations';
+import { menusAndGuesses } from './002-menus-and-guesses';
 
 const statements = (list: string[]): Migration => ({
   async up(db) {
@@ -11,10 +12,15 @@ const statements = (list: string[]): Migration => ({
 /** Written in the SQL that SQLite and PostgreSQL share. A released migration is never edited. */
 const migrations: Record<string, Migration> = {
   '001-reservations': statements(reservations),
+  '002-menus-and-guesses': statements(menusAndGuesses),
 };
 
 export async function migrate(db: Queries) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
+  // Kysely's word for a database that has run a migration which this code does not hold.
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new Error('it was written by a newer release, so upgrade Wedding Event Guide');
+  }
   if (error) throw error;
 }

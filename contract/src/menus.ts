@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { line, paragraph } from './fields';
+import { limits } from './limits';
+
+/** In the order that a menu lists them. */
+export const courses = ['starter', 'main', 'dessert', 'drink', 'other'] as const;
+const course = z.enum(courses, { error: `Course must be one of ${courses.join(', ')}.` });
+
+export const newDish = z.object({
+  course,
+  name: line('Name', limits.title),
+  description: paragraph('Description', limits.dishDescription).nullish(),
+  vegetarian: z.boolean({ error: 'Vegetarian must be true or false.' }),
+  allergens: z
+    .array(line('An allergen', limits.allergen), { error: 'Allergens must be a list.' })
+    .max(limits.allergensPerDish, `A dish can list at most ${limits.allergensPerDish} allergens.`),
+});
+export type NewDish = z.infer<typeof newDish>;
+
+export const dish = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  course,
+  name: z.string(),
+  description: z.string().nullable(),
+  vegetarian: z.boolean(),
+  allergens: z.array(z.string()),
+});
+export type Dish = z.infer<typeof dish>;

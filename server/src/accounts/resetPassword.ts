@@ -1,0 +1,33 @@
+import { randomInt } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { fullName, toE164 } from '@wedding/contract';
+import type { Database } from '../platform/database';
+import { OperatorError } from '../platform/operatorError';
+import { forgiveMisses } from './guesses';
+import { endSessions } from './sessions';
+
+const pick = (alphabet: string, length: number) =>
+  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
+
+/** Easy to read out over the phone: no capitals, and none of l, o, 0 and 1. */
+const newPassword = () => `${pick('abcdefghijkmnpqrstuvwxyz', 8)}${pick('23456789', 4)}`;
+
+export async function resetPassword(database: Database, typedPhone: string) {
+  const phone = toE164(typedPhone);
+  if (!phone) throw new OperatorError(`“${typedPhone}” is not a valid number with its country code.`);
+  const password = newPassword();
+  const passwordHash = await hash(password);
+
+  return database.write(async (transaction) => {
+    const account = await transaction.db
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('phone', '=', phone)
+      .returning(['id', 'firstName', 'lastName'])
+      .executeTakeFirst();
+    if (!account) throw new OperatorError(`No account has the number ${phone}.`);
+    await endSessions(transaction, account.id);
+    await forgiveMisses(transaction.db, `password:${phone}`);
+    return { name: fullName(account), password };
+  });
+}
