@@ -1,4 +1,4 @@
-import type { EventChanges, NewEvent, WeddingEvent } from '@wedding/contract';
+import type { Dish, EventChanges, NewDish, NewEvent, WeddingEvent } from '@wedding/contract';
 import { list, patch, post, remove } from './client';
 
 export type EventAddress = Pick<WeddingEvent, 'id' | 'weddingId'>;
@@ -10,3 +10,11 @@ export const createEvent = (weddingId: string, event: NewEvent) =>
 export const updateEvent = (event: EventAddress, changes: EventChanges) =>
   patch<WeddingEvent>(eventPath(event), changes);
 export const deleteEvent = (event: EventAddress) => remove(eventPath(event));
+
+const menuPath = (event: EventAddress) => `${eventPath(event)}/menu`;
+
+export const fetchDishes = (weddingId: string) => list<Dish>(`/weddings/${weddingId}/menu`);
+export const createDish = (event: EventAddress, dish: NewDish) => post<Dish>(menuPath(event), dish);
+export const updateDish = (event: EventAddress, id: string, changes: Partial<NewDish>) =>
+  patch<Dish>(`${menuPath(event)}/${id}`, changes);
+export const deleteDish = (event: EventAddress, id: string) => remove(`${menuPath(event)}/${id}`);

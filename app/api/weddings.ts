@@ -1,11 +1,14 @@
 import type { Member, NewWedding, Role, TimezoneChoice, Wedding } from '@wedding/contract';
-import { list, patch, post } from './client';
+import { list, patch, post, remove } from './client';
 
 export const fetchTimezones = () => list<TimezoneChoice>('/timezones');
 export const fetchWeddings = () => list<Wedding>('/weddings');
 export const createWedding = (wedding: NewWedding) => post<Wedding>('/weddings', wedding);
 export const joinWedding = (code: string) => post<Wedding>('/weddings/join', { code });
+export const replaceJoinCode = (weddingId: string) => post<Wedding>(`/weddings/${weddingId}/join-code`);
 
 export const fetchMembers = (weddingId: string) => list<Member>(`/weddings/${weddingId}/members`);
+export const removeMember = (weddingId: string, userId: string) =>
+  remove(`/weddings/${weddingId}/members/${userId}`);
 export const setRole = (weddingId: string, userId: string, role: Role) =>
   patch<Member>(`/weddings/${weddingId}/members/${userId}`, { role });

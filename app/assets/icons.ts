@@ -1,6 +1,8 @@
 import Account from '@mdi/svg/svg/account.svg';
 import AccountGroup from '@mdi/svg/svg/account-group.svg';
+import AccountRemoveOutline from '@mdi/svg/svg/account-remove-outline.svg';
 import AlertCircleOutline from '@mdi/svg/svg/alert-circle-outline.svg';
+import AlertOutline from '@mdi/svg/svg/alert-outline.svg';
 import ArrowLeft from '@mdi/svg/svg/arrow-left.svg';
 import Broom from '@mdi/svg/svg/broom.svg';
 import Calendar from '@mdi/svg/svg/calendar.svg';
@@ -19,13 +21,16 @@ import CloudOffOutline from '@mdi/svg/svg/cloud-off-outline.svg';
 import Cog from '@mdi/svg/svg/cog.svg';
 import ContentCopy from '@mdi/svg/svg/content-copy.svg';
 import DeleteOutline from '@mdi/svg/svg/delete-outline.svg';
+import Directions from '@mdi/svg/svg/directions.svg';
 import Download from '@mdi/svg/svg/download.svg';
 import FilterVariant from '@mdi/svg/svg/filter-variant.svg';
 import Heart from '@mdi/svg/svg/heart.svg';
 import History from '@mdi/svg/svg/history.svg';
 import KeyboardOutline from '@mdi/svg/svg/keyboard-outline.svg';
+import Leaf from '@mdi/svg/svg/leaf.svg';
 import Logout from '@mdi/svg/svg/logout.svg';
 import Magnify from '@mdi/svg/svg/magnify.svg';
+import MapMarker from '@mdi/svg/svg/map-marker.svg';
 import Minus from '@mdi/svg/svg/minus.svg';
 import Pencil from '@mdi/svg/svg/pencil.svg';
 import PencilOutline from '@mdi/svg/svg/pencil-outline.svg';
@@ -33,6 +38,7 @@ import Phone from '@mdi/svg/svg/phone.svg';
 import Plus from '@mdi/svg/svg/plus.svg';
 import RadioboxBlank from '@mdi/svg/svg/radiobox-blank.svg';
 import RadioboxMarked from '@mdi/svg/svg/radiobox-marked.svg';
+import Refresh from '@mdi/svg/svg/refresh.svg';
 import ShareVariant from '@mdi/svg/svg/share-variant.svg';
 import SilverwareForkKnife from '@mdi/svg/svg/silverware-fork-knife.svg';
 import SwapHorizontal from '@mdi/svg/svg/swap-horizontal.svg';
@@ -44,7 +50,9 @@ import ToggleSwitchOffOutline from '@mdi/svg/svg/toggle-switch-off-outline.svg';
 export const icons = {
   account: Account,
   'account-group': AccountGroup,
+  'account-remove-outline': AccountRemoveOutline,
   'alert-circle-outline': AlertCircleOutline,
+  'alert-outline': AlertOutline,
   'arrow-left': ArrowLeft,
   broom: Broom,
   calendar: Calendar,
@@ -63,13 +71,16 @@ export const icons = {
   cog: Cog,
   'content-copy': ContentCopy,
   'delete-outline': DeleteOutline,
+  directions: Directions,
   download: Download,
   'filter-variant': FilterVariant,
   heart: Heart,
   history: History,
   'keyboard-outline': KeyboardOutline,
+  leaf: Leaf,
   logout: Logout,
   magnify: Magnify,
+  'map-marker': MapMarker,
   minus: Minus,
   pencil: Pencil,
   'pencil-outline': PencilOutline,
@@ -77,6 +88,7 @@ export const icons = {
   plus: Plus,
   'radiobox-blank': RadioboxBlank,
   'radiobox-marked': RadioboxMarked,
+  refresh: Refresh,
   'share-variant': ShareVariant,
   'silverware-fork-knife': SilverwareForkKnife,
   'swap-horizontal': SwapHorizontal,

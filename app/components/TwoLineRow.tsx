@@ -10,7 +10,7 @@ interface Props {
   icon: IconName;
   title: string;
   lines: string[];
-  onPress?(): void;
+  onPress(): void;
 }
 
 export function TwoLineRow({ icon, title, lines, onPress }: Props) {

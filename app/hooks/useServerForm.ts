@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { RefusalCode } from '@wedding/contract';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { Refused } from '../api/failure';
@@ -8,7 +10,8 @@ import { useAction } from './useAction';
 interface Options<Typed extends FieldValues, Valid> {
   schema: z.ZodType<Valid, Typed>;
   initial: Typed;
-  save(values: Valid): Promise<unknown>;
+  /** An edit sends `edited` alone, so that someone else's change to another field survives. */
+  save(values: Valid, edited: Partial<Valid>): Promise<unknown>;
   /** Refusals that are about one field, and belong beside it. */
   fieldOf?: Partial<Record<RefusalCode, Path<Typed>>>;
 }
@@ -23,6 +26,11 @@ export function useServerForm<Typed extends FieldValues, Valid extends FieldValu
     defaultValues: initial as DefaultValues<Typed>,
   });
 
+  function editedOf(values: Valid) {
+    const before = schema.safeParse(form.formState.defaultValues).data;
+    return pickBy(values, (value, name) => !isEqual(value, before?.[name])) as Partial<Valid>;
+  }
+
   function showInPlace(error: unknown) {
     if (!(error instanceof Refused)) throw error;
     const { code, message, fields } = error.body;
@@ -36,7 +44,8 @@ export function useServerForm<Typed extends FieldValues, Valid extends FieldValu
   }
 
   const { run, ...progress } = useAction(() =>
-    form.handleSubmit((values) => save(values).catch(showInPlace))(),
+    form.handleSubmit((values) => save(values, editedOf(values)).catch(showInPlace))(),
   );
-  return { form, control: form.control, isDirty: form.formState.isDirty, progress, submit: () => void run() };
+  const { control, getValues, setValue, formState } = form;
+  return { control, getValues, setValue, isDirty: formState.isDirty, progress, submit: () => void run() };
 }

@@ -3,7 +3,7 @@ import { I18n } from 'i18n-js';
 import en from './en.json';
 
 type Keys<Tree> = {
-  [Key in keyof Tree & string]: Tree[Key] extends string | { other: string }
+  [Key in keyof Tree & string]: Tree[Key] extends string | { one: string; other: string }
     ? Key
     : `${Key}.${Keys<Tree[Key]>}`;
 }[keyof Tree & string];

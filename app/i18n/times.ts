@@ -13,6 +13,13 @@ export const formatTime = (time: string) => format(`2000-01-01T${time}`, t('form
 export const dateOf = (wallClock: string) => wallClock.slice(0, 10);
 export const timeOf = (wallClock: string) => wallClock.slice(11);
 
+/** The end's date is left out when it is the start's. */
+export const formatSpan = (start: string, end: string) =>
+  t('formats.span', {
+    start: formatDateTime(start),
+    end: dateOf(end) === dateOf(start) ? formatTime(timeOf(end)) : formatDateTime(end),
+  });
+
 export function formatAge(since: number, now: number) {
   const minutes = Math.max(0, Math.floor((now - since) / 60_000));
   if (minutes < 60) return t('formats.minutes', { count: minutes });

@@ -11,6 +11,7 @@ import { Events } from '../screens/Events';
 import { Manage } from '../screens/Manage';
 import { Profile } from '../screens/Profile';
 import { eventsRead } from '../stores/events';
+import { dishesRead } from '../stores/menus';
 import { useNews } from '../stores/notices';
 import { useKeepFresh } from '../stores/reads';
 import { ownReservationsRead, requestsRead } from '../stores/reservations';
@@ -38,6 +39,7 @@ export function HomeTabs() {
   // Fetched before their tabs are opened, so that they are on the device when the connection goes.
   useKeepFresh(userRead());
   useKeepFresh(eventsRead(id));
+  useKeepFresh(dishesRead(id));
   useKeepFresh(ownReservationsRead(id));
   useKeepFresh(isManager ? requestsRead(id) : undefined);
   useKeepFresh(isManager ? tablesRead(id) : undefined);

@@ -6,10 +6,12 @@ import { Pending } from '../components/Pending';
 import { RoundButton } from '../components/RoundButton';
 import { t } from '../i18n';
 import { CreateWedding } from '../screens/CreateWedding';
+import { EventDetail } from '../screens/EventDetail';
 import { forEvent } from '../screens/forEvent';
 import { JoinWedding } from '../screens/JoinWedding';
 import { EventSetup } from '../screens/manage/EventSetup';
 import { Members } from '../screens/manage/Members';
+import { MenuSetup } from '../screens/manage/MenuSetup';
 import { Tables } from '../screens/manage/Tables';
 import { Profile } from '../screens/Profile';
 import { Register } from '../screens/Register';
@@ -26,7 +28,13 @@ const Stack = createStackNavigator<StackRoutes>();
 // Only managers need the date pickers, so guests never download them.
 const EventForm = lazy(() => import('../screens/manage/EventForm'));
 const AddEvent = () => <EventForm />;
-const eventScreens = { setup: forEvent(EventSetup), edit: forEvent(EventForm), tables: forEvent(Tables) };
+const eventScreens = {
+  detail: forEvent(EventDetail),
+  menu: forEvent(MenuSetup),
+  setup: forEvent(EventSetup),
+  edit: forEvent(EventForm),
+  tables: forEvent(Tables),
+};
 
 const screenOptions: StackNavigationOptions = {
   cardStyle: layout.fill,
@@ -76,6 +84,7 @@ const managing = (
     <Stack.Screen name="AddEvent" component={AddEvent} options={{ title: t('manage.addEvent') }} />
     <Stack.Screen name="EventSetup" component={eventScreens.setup} options={{ title: t('manage.event') }} />
     <Stack.Screen name="EditEvent" component={eventScreens.edit} options={{ title: t('manage.details') }} />
+    <Stack.Screen name="MenuSetup" component={eventScreens.menu} options={{ title: t('menu.title') }} />
     <Stack.Screen name="Tables" component={eventScreens.tables} options={{ title: t('manage.tables') }} />
   </>
 );
@@ -87,6 +96,7 @@ const switchWedding = () => (
 const inWedding = ({ title, role }: Wedding) => (
   <>
     <Stack.Screen name="Home" component={HomeTabs} options={{ title, headerRight: switchWedding }} />
+    <Stack.Screen name="EventDetail" component={eventScreens.detail} options={{ title: t('manage.event') }} />
     {role === 'manager' ? managing : null}
   </>
 );

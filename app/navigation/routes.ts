@@ -13,7 +13,7 @@ type PlainRoute =
   | 'Account'
   | 'Members'
   | 'AddEvent';
-type EventRoute = 'EventSetup' | 'EditEvent' | 'Tables';
+type EventRoute = 'EventDetail' | 'EventSetup' | 'EditEvent' | 'MenuSetup' | 'Tables';
 
 export type StackRoutes = Record<PlainRoute, undefined> &
   Record<EventRoute, { eventId: string }> &
@@ -44,10 +44,12 @@ export const linkingFrom = (initialRouteName: keyof StackRoutes): LinkingOptions
       CreateWedding: 'create',
       Account: 'account',
       Home: { screens: { Events: 'events', Dining: 'dining', Manage: 'manage', Profile: 'profile' } },
+      EventDetail: 'events/:eventId',
       Members: 'manage/members',
       AddEvent: 'manage/new-event',
       EventSetup: 'manage/events/:eventId',
       EditEvent: 'manage/events/:eventId/details',
+      MenuSetup: 'manage/events/:eventId/menu',
       Tables: 'manage/events/:eventId/tables',
     },
   },

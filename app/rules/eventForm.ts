@@ -1,7 +1,8 @@
-import { eventDetails, type WeddingEvent } from '@wedding/contract';
+import { eventDetails, latitude, longitude, type WeddingEvent } from '@wedding/contract';
 import { z } from 'zod';
 import { t } from '../i18n';
 import { dateOf, timeOf } from '../i18n/times';
+import { formatPoint, parsePoint, pointOf, type Point } from './coordinates';
 
 export interface WallClock {
   date?: string;
@@ -13,14 +14,29 @@ const wallClock = z
   .refine(({ date, time }) => date && time, t('eventForm.pickBoth'))
   .transform(({ date, time }) => `${date}T${time}`);
 
-export const eventForm = eventDetails.extend({ localStart: wallClock, localEnd: wallClock });
+const point = z.object({ lat: latitude, lon: longitude });
+
+export const coordinates = z.string().transform((text, context) => {
+  if (!text.trim()) return { lat: null, lon: null };
+  const typed = parsePoint(text);
+  const problem = typed
+    ? point.safeParse(typed).error?.issues[0]?.message
+    : t('eventForm.coordinatesInvalid');
+  if (problem) context.addIssue(problem);
+  return typed ?? z.NEVER;
+});
+
+export const eventForm = eventDetails.extend({ coordinates, localStart: wallClock, localEnd: wallClock });
 
 const split = (text?: string): WallClock => (text ? { date: dateOf(text), time: timeOf(text) } : {});
+
+const typedPoint = (place?: Point) => (place ? formatPoint(place) : '');
 
 export const toFormValues = (event?: WeddingEvent): z.input<typeof eventForm> => ({
   name: event?.name ?? '',
   venueName: event?.venueName ?? '',
   address: event?.address ?? '',
+  coordinates: typedPoint(event && pointOf(event)),
   diningEnabled: event?.diningEnabled ?? true,
   localStart: split(event?.localStart),
   localEnd: split(event?.localEnd),

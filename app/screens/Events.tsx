@@ -1,34 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import Calendar from '../assets/images/calendar.svg';
+import { layout } from '../assets/styles/layout';
 import { EmptyState } from '../components/EmptyState';
 import { ListPage } from '../components/Page';
 import { Pending } from '../components/Pending';
+import { SectionTitle } from '../components/SectionTitle';
 import { TwoLineRow } from '../components/TwoLineRow';
 import { useEvents } from '../hooks/useEvents';
 import { t } from '../i18n';
-import { formatDateTime } from '../i18n/times';
+import { formatDate, formatDateTime } from '../i18n/times';
+import { groupByDate } from '../rules/schedule';
 import { useWedding } from '../stores/weddings';
+import { ClockNote } from './ClockNote';
 
 export function Events() {
+  const navigation = useNavigation();
   const { role } = useWedding();
   const events = useEvents();
   if (!events.data) return <Pending {...events} />;
+
+  const hint = t(role === 'manager' ? 'events.emptyHintManager' : 'events.emptyHint');
   return (
     <ListPage
-      data={events.data}
+      data={groupByDate(events.data)}
+      keyExtractor={([date]) => date}
       refresh={events.refresh}
-      ListEmptyComponent={
-        <EmptyState
-          drawing={Calendar}
-          title={t('events.empty')}
-          hint={t(role === 'manager' ? 'events.emptyHintManager' : 'events.emptyHint')}
-        />
-      }
-      renderItem={({ item }) => (
-        <TwoLineRow
-          icon="calendar-heart"
-          title={item.name}
-          lines={[item.venueName, formatDateTime(item.localStart)]}
-        />
+      ListEmptyComponent={<EmptyState drawing={Calendar} title={t('events.empty')} hint={hint} />}
+      ListHeaderComponent={<ClockNote events={events.data} />}
+      renderItem={({ item: [date, ofDate] }) => (
+        <View role="group" aria-label={formatDate(date)} style={layout.stack}>
+          <SectionTitle>{formatDate(date)}</SectionTitle>
+          {ofDate.map(({ id, name, venueName, localStart }) => (
+            <TwoLineRow
+              key={id}
+              icon="calendar-heart"
+              title={name}
+              lines={[venueName, formatDateTime(localStart)]}
+              onPress={() => navigation.navigate('EventDetail', { eventId: id })}
+            />
+          ))}
+        </View>
       )}
     />
   );

@@ -1,23 +1,90 @@
 import { fullName } from '@wedding/contract';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { layout } from '../assets/styles/layout';
+import { layout, space } from '../assets/styles/layout';
+import { useAppTheme } from '../assets/styles/theme';
 import { AppButton } from '../components/AppButton';
+import { ChevronRow } from '../components/ChevronRow';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { Icon } from '../components/Icon';
 import { Muted } from '../components/Muted';
 import { Page } from '../components/Page';
+import { useDialog } from '../hooks/useDialog';
 import { t } from '../i18n';
 import { formatPhone } from '../rules/typedValues';
+import { useOnline } from '../stores/connection';
 import { useRead } from '../stores/reads';
-import { signOut, userRead } from '../stores/session';
+import { deleteAccount, openWedding, signOut, userRead } from '../stores/session';
+import { leaveWedding, OpenWedding } from '../stores/weddings';
+import { NamesDialog } from './profile/NamesDialog';
 
 export function Profile() {
+  const { colors } = useAppTheme();
   const user = useRead(userRead()).data;
+  const wedding = useContext(OpenWedding);
+  const canWrite = useOnline() && user !== undefined;
+  const { dialog, open, close } = useDialog<{ kind: 'names' | 'leave' | 'delete' }>();
+
   return (
     <Page>
-      <Text variant="headlineSmall" style={layout.centredText}>
-        {user && fullName(user)}
-      </Text>
-      <Muted style={layout.centredText}>{user && formatPhone(user.phone)}</Muted>
+      <View style={[layout.centred, styles.person]}>
+        <View style={[layout.centred, styles.portrait, { backgroundColor: colors.primaryContainer }]}>
+          <Icon name="account" size={72} color={colors.primary} />
+        </View>
+        <Text variant="headlineSmall" style={layout.centredText}>
+          {user && fullName(user)}
+        </Text>
+        <Muted>{user && formatPhone(user.phone)}</Muted>
+      </View>
+      <ChevronRow
+        label={t('profile.editNames')}
+        disabled={!canWrite}
+        onPress={() => open({ kind: 'names' })}
+      />
+      {wedding ? (
+        <>
+          <ChevronRow label={t('weddings.switch')} onPress={() => openWedding(undefined)} />
+          <ChevronRow
+            label={t('profile.leave')}
+            disabled={!canWrite}
+            onPress={() => open({ kind: 'leave' })}
+          />
+        </>
+      ) : null}
+      <View style={layout.grow} />
       <AppButton icon="logout" label={t('account.signOut')} onPress={signOut} />
+      <AppButton
+        look="plain"
+        label={t('profile.delete')}
+        disabled={!canWrite}
+        onPress={() => open({ kind: 'delete' })}
+      />
+
+      {user && dialog?.kind === 'names' ? <NamesDialog user={user} onClose={close} /> : null}
+      {user && wedding && dialog?.kind === 'leave' ? (
+        <ConfirmDialog
+          title={t('profile.leaveTitle', { title: wedding.title })}
+          body={t(`profile.leaveBody.${wedding.role}`)}
+          yes={t('profile.leaveAction')}
+          action={() => leaveWedding(wedding.id, user.id)}
+          onClose={close}
+        />
+      ) : null}
+      {dialog?.kind === 'delete' ? (
+        <ConfirmDialog
+          title={t('profile.deleteTitle')}
+          body={t('profile.deleteBody')}
+          yes={t('common.delete')}
+          action={deleteAccount}
+          onClose={close}
+        />
+      ) : null}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  person: { gap: space.xs, paddingBottom: space.m },
+  portrait: { width: 120, height: 120, borderRadius: 60, marginBottom: space.s },
+});

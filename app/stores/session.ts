@@ -1,4 +1,4 @@
-import type { Credentials, Registration, Session, User } from '@wedding/contract';
+import type { Credentials, Names, Registration, Session, User } from '@wedding/contract';
 import { create } from 'zustand';
 import * as api from '../api/accounts';
 import { callAs } from '../api/client';
@@ -75,6 +75,16 @@ export const signIn = async (credentials: Credentials) => begin(await api.signIn
 export function signOut() {
   api.signOut().catch(() => undefined);
   return end();
+}
+
+export async function deleteAccount() {
+  await api.deleteAccount();
+  await end();
+}
+
+export async function rename(names: Partial<Names>) {
+  const saved = await api.rename(names);
+  userRead().edit(() => saved);
 }
 
 export function openWedding(weddingId: string | undefined, justCreated = false) {

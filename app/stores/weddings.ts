@@ -2,7 +2,7 @@ import type { Member, NewWedding, Role, TimezoneChoice, Wedding } from '@wedding
 import { createContext, useContext } from 'react';
 import * as api from '../api/weddings';
 import { forgetEntries } from './cache';
-import { readOf, showSaved } from './reads';
+import { readOf, showDeleted, showSaved } from './reads';
 import { openWedding } from './session';
 
 export const timezonesRead = () => readOf<TimezoneChoice[]>({ key: 'timezones', fetch: api.fetchTimezones });
@@ -42,6 +42,20 @@ function enter(wedding: Wedding, justCreated: boolean) {
 
 export const createWedding = async (wedding: NewWedding) => enter(await api.createWedding(wedding), true);
 export const joinWedding = async (code: string) => enter(await api.joinWedding(code), false);
+
+export const replaceJoinCode = async (weddingId: string) =>
+  showSaved(weddingsRead(), await api.replaceJoinCode(weddingId));
+
+export async function leaveWedding(weddingId: string, userId: string) {
+  await api.removeMember(weddingId, userId);
+  openWedding(undefined);
+  showDeleted(weddingsRead(), weddingId);
+}
+
+export async function removeMember(weddingId: string, userId: string) {
+  await api.removeMember(weddingId, userId);
+  membersRead(weddingId).edit((members) => members.filter((member) => member.userId !== userId));
+}
 
 export async function setRole(weddingId: string, userId: string, role: Role) {
   const saved = await api.setRole(weddingId, userId, role);

@@ -1,7 +1,6 @@
 import { characterCount, limits, newReservation, tableName, type WeddingEvent } from '@wedding/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ActionDialog } from '../../components/ActionDialog';
 import { PartySizeStepper } from '../../components/dining/PartySizeStepper';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { ChoicePicker } from '../../components/forms/ChoicePicker';
@@ -11,7 +10,7 @@ import { toast } from '../../device/toast';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/times';
-import { useOnline } from '../../stores/connection';
+import { FormDialog } from '../FormDialog';
 import { useRead } from '../../stores/reads';
 import { requestTable } from '../../stores/reservations';
 import { tablesRead } from '../../stores/tables';
@@ -23,13 +22,12 @@ interface Props {
 }
 
 export function NewRequestDialog({ events, onClose }: Props) {
-  const online = useOnline();
   const [eventId, setEventId] = useState(events[0].id);
   const [checking, setChecking] = useState(false);
   const tables =
     useRead(tablesRead(events[0].weddingId)).data?.filter((table) => table.eventId === eventId) ?? [];
 
-  const { form, control, isDirty, progress, submit } = useServerForm({
+  const form = useServerForm({
     schema: newReservation,
     initial: { partySize: 2, preferredTableId: null, preferenceNote: '' },
     fieldOf: { wrong_table: 'preferredTableId' },
@@ -39,17 +37,10 @@ export function NewRequestDialog({ events, onClose }: Props) {
       onClose();
     },
   });
-  const [partySize, note] = useWatch({ control, name: ['partySize', 'preferenceNote'] });
+  const [partySize, note] = useWatch({ control: form.control, name: ['partySize', 'preferenceNote'] });
 
   return (
-    <ActionDialog
-      title={t('dining.newRequest')}
-      yes={t('request.send')}
-      onYes={submit}
-      holdOpen={isDirty}
-      disabled={!online}
-      {...{ onClose, progress, checking }}
-    >
+    <FormDialog title={t('dining.newRequest')} yes={t('request.send')} {...{ form, onClose, checking }}>
       <ChoicePicker
         label={t('request.event')}
         choices={events.map(({ id, name, localStart }) => ({
@@ -71,7 +62,7 @@ export function NewRequestDialog({ events, onClose }: Props) {
         <Muted role="status">{t('request.tooLarge', { count: partySize })}</Muted>
       ) : null}
       <ChoiceField
-        control={control}
+        control={form.control}
         name="preferredTableId"
         label={t('request.preference')}
         choices={[
@@ -84,13 +75,13 @@ export function NewRequestDialog({ events, onClose }: Props) {
         ]}
       />
       <TextField
-        control={control}
+        control={form.control}
         name="preferenceNote"
         label={t('request.note')}
         hint={t('request.noteCount', { count: characterCount(note ?? ''), max: limits.note })}
         multiline
         numberOfLines={3}
       />
-    </ActionDialog>
+    </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { WeddingEvent } from '@wedding/contract';
 import { useEffect, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
@@ -9,10 +9,11 @@ import { ToggleField } from '../../components/forms/ToggleField';
 import { WallClockField } from '../../components/forms/WallClockField';
 import { Muted } from '../../components/Muted';
 import { Page } from '../../components/Page';
+import { PinMap } from '../../device/PinMap';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { editedFields } from '../../rules/editedFields';
-import { eventForm, toFormValues } from '../../rules/eventForm';
+import { formatPoint, pointOf } from '../../rules/coordinates';
+import { coordinates, eventForm, toFormValues } from '../../rules/eventForm';
 import { useOnline } from '../../stores/connection';
 import { createEvent, updateEvent } from '../../stores/events';
 import { useWedding } from '../../stores/weddings';
@@ -20,30 +21,43 @@ import { useWedding } from '../../stores/weddings';
 export default function EventForm({ event }: { event?: WeddingEvent }) {
   const navigation = useNavigation();
   const wedding = useWedding();
-  const [original] = useState(event);
   const [savedId, setSavedId] = useState<string>();
 
-  const { form, control, isDirty, progress, submit } = useServerForm({
+  const { control, getValues, setValue, isDirty, progress, submit } = useServerForm({
     schema: eventForm,
-    initial: toFormValues(original),
-    async save(values) {
-      if (original) await updateEvent(original, editedFields(values, original));
-      setSavedId((original ?? (await createEvent(wedding.id, values))).id);
+    initial: toFormValues(event),
+    async save({ coordinates: place, ...values }, { coordinates: movedTo, ...edited }) {
+      if (event) await updateEvent(event, { ...edited, ...movedTo });
+      setSavedId((event ?? (await createEvent(wedding.id, { ...values, ...place }))).id);
     },
   });
 
+  const pin = coordinates.safeParse(useWatch({ control, name: 'coordinates' })).data;
+
+  const isEditing = event !== undefined;
   // In an effect, so that the guard has stood down before the screen is left.
   useEffect(() => {
     if (!savedId) return;
-    if (original) navigation.goBack();
+    if (isEditing) navigation.goBack();
     else navigation.dispatch(StackActions.replace('EventSetup', { eventId: savedId }));
-  }, [savedId, original, navigation]);
+  }, [savedId, isEditing, navigation]);
 
   return (
     <Page>
       <TextField control={control} name="name" label={t('eventForm.name')} />
       <TextField control={control} name="venueName" label={t('eventForm.venue')} />
       <TextField control={control} name="address" label={t('eventForm.address')} />
+      <TextField
+        control={control}
+        name="coordinates"
+        label={t('eventForm.coordinates')}
+        hint={t('eventForm.coordinatesHint')}
+        autoCorrect={false}
+      />
+      <PinMap
+        pin={pin && pointOf(pin)}
+        onDrop={(dropped) => setValue('coordinates', formatPoint(dropped), { shouldDirty: true })}
+      />
       <Controller
         control={control}
         name="localStart"
@@ -55,8 +69,8 @@ export default function EventForm({ event }: { event?: WeddingEvent }) {
             error={fieldState.error?.message}
             onChange={(start) => {
               // Most events end on the day that they start.
-              const end = form.getValues('localEnd');
-              if (!end.date) form.setValue('localEnd', { ...end, date: start.date });
+              const end = getValues('localEnd');
+              if (!end.date) setValue('localEnd', { ...end, date: start.date });
               field.onChange(start);
             }}
           />
@@ -75,7 +89,7 @@ export default function EventForm({ event }: { event?: WeddingEvent }) {
           />
         )}
       />
-      <Muted small>{t('eventForm.clock', { zone: wedding.timezone })}</Muted>
+      <Muted small>{t('events.clock', { zone: wedding.timezone })}</Muted>
       <ToggleField control={control} name="diningEnabled" label={t('eventForm.dining')} />
       <SubmitButton label={t('common.save')} progress={progress} disabled={!useOnline()} onPress={submit} />
       <LeaveGuard active={isDirty && !savedId} />

@@ -6,6 +6,7 @@ import { ChevronRow } from '../../components/ChevronRow';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Page } from '../../components/Page';
 import { useDialog } from '../../hooks/useDialog';
+import { useMenu } from '../../hooks/useMenu';
 import { useSeating } from '../../hooks/useSeating';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/times';
@@ -17,6 +18,7 @@ export function EventSetup({ event }: EventProps) {
   const navigation = useNavigation();
   const online = useOnline();
   const seating = useSeating(event.weddingId).data;
+  const dishes = useMenu(event).data;
   const { dialog, open, close } = useDialog<{ kind: 'delete' }>();
   const params = { eventId: event.id };
 
@@ -33,6 +35,11 @@ export function EventSetup({ event }: EventProps) {
         label={t('manage.details')}
         detail={`${formatDateTime(event.localStart)} · ${event.venueName}`}
         onPress={() => navigation.navigate('EditEvent', params)}
+      />
+      <ChevronRow
+        label={t('menu.title')}
+        detail={dishes && t('menu.total', { count: dishes.length })}
+        onPress={() => navigation.navigate('MenuSetup', params)}
       />
       <ChevronRow
         label={t('manage.tables')}

@@ -3,20 +3,25 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, space } from '../../assets/styles/layout';
 import { AppButton } from '../../components/AppButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Muted } from '../../components/Muted';
 import { Panel } from '../../components/Panel';
 import { serverAddress } from '../../device/serverAddress';
 import { shareText } from '../../device/sharing';
 import { toast } from '../../device/toast';
+import { useDialog } from '../../hooks/useDialog';
 import { t } from '../../i18n';
-import { useWedding } from '../../stores/weddings';
+import { useOnline } from '../../stores/connection';
+import { replaceJoinCode, useWedding } from '../../stores/weddings';
 
 async function copy(text: string, confirmation: string) {
   toast((await setStringAsync(text)) ? confirmation : t('manage.copyFailed'));
 }
 
 export function JoinCodePanel() {
-  const { title, joinCode: code = '' } = useWedding();
+  const { id, title, joinCode: code = '' } = useWedding();
+  const online = useOnline();
+  const { dialog, open, close } = useDialog<{ kind: 'replace' }>();
 
   async function share() {
     const invitation = t('manage.invitation', { title, code, address: `${serverAddress}/app/` });
@@ -50,6 +55,22 @@ export function JoinCodePanel() {
           style={layout.grow}
         />
       </View>
+      <AppButton
+        look="plain"
+        icon="refresh"
+        label={t('manage.replaceCode')}
+        disabled={!online}
+        onPress={() => open({ kind: 'replace' })}
+      />
+      {dialog ? (
+        <ConfirmDialog
+          title={t('manage.replaceCodeTitle')}
+          body={t('manage.replaceCodeBody', { code })}
+          yes={t('manage.replace')}
+          action={() => replaceJoinCode(id)}
+          onClose={close}
+        />
+      ) : null}
     </Panel>
   );
 }

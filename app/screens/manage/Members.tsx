@@ -8,6 +8,7 @@ import { Muted } from '../../components/Muted';
 import { ListPage } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Pending } from '../../components/Pending';
+import { RoundButton } from '../../components/RoundButton';
 import { SearchBox } from '../../components/SearchBox';
 import { Toggle } from '../../components/Toggle';
 import { useToastedAction } from '../../hooks/useAction';
@@ -18,13 +19,13 @@ import { formatPhone } from '../../rules/typedValues';
 import { useOnline } from '../../stores/connection';
 import { useRead } from '../../stores/reads';
 import { useSession } from '../../stores/session';
-import { membersRead, setRole, useWedding } from '../../stores/weddings';
+import { membersRead, removeMember, setRole, useWedding } from '../../stores/weddings';
 
 function MemberRow({ member }: { member: Member }) {
   const weddingId = useWedding().id;
   const online = useOnline();
   const isMe = useSession((session) => session.userId) === member.userId;
-  const { dialog, open, close } = useDialog<{ kind: 'stepDown' }>();
+  const { dialog, open, close } = useDialog<{ kind: 'stepDown' | 'remove' }>();
   const change = useToastedAction((manager: boolean) =>
     setRole(weddingId, member.userId, manager ? 'manager' : 'guest'),
   );
@@ -32,7 +33,7 @@ function MemberRow({ member }: { member: Member }) {
 
   return (
     <Panel role="group" aria-label={name} style={layout.wrap}>
-      <View style={[layout.grow, layout.shrink]}>
+      <View style={[layout.grow, layout.shrink, { flexBasis: 120 }]}>
         <Text variant="titleSmall">{name}</Text>
         <Muted small>{formatPhone(member.phone)}</Muted>
       </View>
@@ -43,6 +44,21 @@ function MemberRow({ member }: { member: Member }) {
         disabled={!online || change.busy}
         onChange={isMe ? () => open({ kind: 'stepDown' }) : change.run}
       />
+      <RoundButton
+        icon="account-remove-outline"
+        name={t('manage.removeNamed', { name })}
+        disabled={!online || isMe}
+        onPress={() => open({ kind: 'remove' })}
+      />
+      {dialog?.kind === 'remove' ? (
+        <ConfirmDialog
+          title={t('manage.removeTitle', { name })}
+          body={t('manage.removeBody')}
+          yes={t('manage.remove')}
+          action={() => removeMember(weddingId, member.userId)}
+          onClose={close}
+        />
+      ) : null}
       {dialog?.kind === 'stepDown' ? (
         <ConfirmDialog
           title={t('manage.stepDownTitle')}

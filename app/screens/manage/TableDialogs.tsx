@@ -1,12 +1,10 @@
 import { newTable, tableBatch, type DiningTable, type WeddingEvent } from '@wedding/contract';
-import { ActionDialog } from '../../components/ActionDialog';
 import { TextField } from '../../components/forms/TextField';
 import { useServerForm } from '../../hooks/useServerForm';
 import { t } from '../../i18n';
-import { editedFields } from '../../rules/editedFields';
 import { typedNumber } from '../../rules/typedValues';
-import { useOnline } from '../../stores/connection';
 import { createTable, createTables, updateTable } from '../../stores/tables';
+import { FormDialog } from '../FormDialog';
 
 interface Props {
   event: WeddingEvent;
@@ -18,66 +16,50 @@ const tableForm = newTable.extend({ seats });
 const batchForm = tableBatch.extend({ seats, count: typedNumber(tableBatch.shape.count) });
 
 export function TableDialog({ event, table, onClose }: Props & { table?: DiningTable }) {
-  const { control, isDirty, progress, submit } = useServerForm({
+  const form = useServerForm({
     schema: tableForm,
     initial: { label: table?.label ?? '', seats: String(table?.seats ?? 8) },
     fieldOf: { label_taken: 'label', seats_in_use: 'seats' },
-    save: (values) =>
-      (table ? updateTable(event, table.id, editedFields(values, table)) : createTable(event, values)).then(
-        onClose,
-      ),
+    save: (values, edited) =>
+      (table ? updateTable(event, table.id, edited) : createTable(event, values)).then(onClose),
   });
   return (
-    <ActionDialog
-      title={t(table ? 'tables.edit' : 'tables.add')}
-      yes={t('common.save')}
-      onYes={submit}
-      holdOpen={isDirty}
-      disabled={!useOnline()}
-      {...{ onClose, progress }}
-    >
-      <TextField control={control} name="label" label={t('tables.label')} hint={t('tables.labelHint')} />
+    <FormDialog title={t(table ? 'tables.edit' : 'tables.add')} form={form} onClose={onClose}>
+      <TextField control={form.control} name="label" label={t('tables.label')} hint={t('tables.labelHint')} />
       <TextField
-        control={control}
+        control={form.control}
         name="seats"
         label={t('tables.seats')}
         inputMode="numeric"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-    </ActionDialog>
+    </FormDialog>
   );
 }
 
 export function TableBatchDialog({ event, onClose }: Props) {
-  const { control, isDirty, progress, submit } = useServerForm({
+  const form = useServerForm({
     schema: batchForm,
     initial: { count: '', seats: '8' },
     fieldOf: { limit_reached: 'count' },
     save: (batch) => createTables(event, batch).then(onClose),
   });
   return (
-    <ActionDialog
-      title={t('tables.addManyTitle')}
-      yes={t('tables.addAction')}
-      onYes={submit}
-      holdOpen={isDirty}
-      disabled={!useOnline()}
-      {...{ onClose, progress }}
-    >
+    <FormDialog title={t('tables.addManyTitle')} yes={t('tables.addAction')} form={form} onClose={onClose}>
       <TextField
-        control={control}
+        control={form.control}
         name="count"
         label={t('tables.count')}
         hint={t('tables.countHint')}
         inputMode="numeric"
       />
       <TextField
-        control={control}
+        control={form.control}
         name="seats"
         label={t('tables.seatsEach')}
         inputMode="numeric"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-    </ActionDialog>
+    </FormDialog>
   );
 }

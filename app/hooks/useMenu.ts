@@ -1,0 +1,11 @@
+import { courses, type WeddingEvent } from '@wedding/contract';
+import sortBy from 'lodash/sortBy';
+import { dishesRead } from '../stores/menus';
+import { useRead } from '../stores/reads';
+
+/** An event's dishes, by course. */
+export function useMenu({ id, weddingId }: WeddingEvent) {
+  const all = useRead(dishesRead(weddingId));
+  const own = all.data?.filter(({ eventId }) => eventId === id);
+  return { ...all, data: own && sortBy(own, ({ course }) => courses.indexOf(course)) };
+}

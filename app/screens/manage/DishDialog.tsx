@@ -1,0 +1,44 @@
+import { courses, type Dish, type WeddingEvent } from '@wedding/contract';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { TextField } from '../../components/forms/TextField';
+import { ToggleField } from '../../components/forms/ToggleField';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { dishForm, toDishValues } from '../../rules/dishForm';
+import { createDish, updateDish } from '../../stores/menus';
+import { FormDialog } from '../FormDialog';
+
+export function DishDialog({ event, dish, onClose }: { event: WeddingEvent; dish?: Dish; onClose(): void }) {
+  const form = useServerForm({
+    schema: dishForm,
+    initial: toDishValues(dish),
+    save: (values, edited) =>
+      (dish ? updateDish(event, dish.id, edited) : createDish(event, values)).then(onClose),
+  });
+  const { control } = form;
+  return (
+    <FormDialog title={t(dish ? 'menu.edit' : 'menu.add')} form={form} onClose={onClose}>
+      <TextField control={control} name="name" label={t('menu.name')} />
+      <ChoiceField
+        control={control}
+        name="course"
+        label={t('menu.courseLabel')}
+        choices={courses.map((value) => ({ value, label: t(`menu.course.${value}`) }))}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('menu.description')}
+        multiline
+        numberOfLines={2}
+      />
+      <TextField
+        control={control}
+        name="allergens"
+        label={t('menu.allergens')}
+        hint={t('menu.allergensHint')}
+      />
+      <ToggleField control={control} name="vegetarian" label={t('menu.vegetarian')} />
+    </FormDialog>
+  );
+}

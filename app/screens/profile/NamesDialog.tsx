@@ -1,0 +1,31 @@
+import { names, type User } from '@wedding/contract';
+import { TextField } from '../../components/forms/TextField';
+import { useServerForm } from '../../hooks/useServerForm';
+import { t } from '../../i18n';
+import { rename } from '../../stores/session';
+import { FormDialog } from '../FormDialog';
+
+export function NamesDialog({ user: { firstName, lastName }, onClose }: { user: User; onClose(): void }) {
+  const form = useServerForm({
+    schema: names,
+    initial: { firstName, lastName },
+    save: (_names, edited) => rename(edited).then(onClose),
+  });
+  return (
+    <FormDialog title={t('profile.editNames')} form={form} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="firstName"
+        label={t('account.firstName')}
+        autoComplete="given-name"
+      />
+      <TextField
+        control={form.control}
+        name="lastName"
+        label={t('account.lastName')}
+        autoComplete="family-name"
+        onSubmitEditing={form.submit}
+      />
+    </FormDialog>
+  );
+}

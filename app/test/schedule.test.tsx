@@ -1,0 +1,94 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import fc from 'fast-check';
+import { Platform } from 'react-native';
+import * as api from '../api/events';
+import { PinMap } from '../device/PinMap';
+import { formatPoint, parsePoint } from '../rules/coordinates';
+import { groupByDate } from '../rules/schedule';
+import { EventDetail } from '../screens/EventDetail';
+import EventForm from '../screens/manage/EventForm';
+import { event } from './support/samples';
+import { press, show } from './support/show';
+
+jest.mock('../api/events');
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+
+beforeEach(() => jest.mocked(api.fetchDishes).mockResolvedValue([]));
+
+test.each([
+  [{ lat: 12.97, lon: -77.59 }, '12.97%2C-77.59'],
+  [{ lat: 0, lon: 0 }, '0%2C0'],
+  [
+    { address: 'Rose & Crown #2, 5+7 Rue d’Été?' },
+    'Rose%20%26%20Crown%20%232%2C%205%2B7%20Rue%20d%E2%80%99%C3%89t%C3%A9%3F',
+  ],
+])('tapping the venue at %j opens this platform’s maps app', async (place, destination) => {
+  show(<EventDetail event={{ ...event, ...place }} />);
+  await screen.findByText('Menu not published yet.');
+  fireEvent.press(screen.getByText('Lakeside Hall'));
+  const maps =
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?daddr='
+      : 'https://www.google.com/maps/dir/?api=1&destination=';
+  expect(openURL).toHaveBeenCalledWith(maps + destination);
+});
+
+test('a 00:30 event sits under its own date', () => {
+  const afterParty = { ...event, startsAt: '2090-12-14T19:00:00.000Z', localStart: '2090-12-15T00:30' };
+  expect(groupByDate([afterParty, event])).toEqual([
+    ['2090-12-14', [event]],
+    ['2090-12-15', [afterParty]],
+  ]);
+});
+
+test('editing one field sends that field alone', async () => {
+  jest.mocked(api.updateEvent).mockReturnValue(new Promise(() => undefined));
+  const stored = { ...event, lat: 12.123456789, lon: 0 };
+  show(<EventForm event={stored} />, 'manager');
+  fireEvent.changeText(screen.getByLabelText('Venue'), 'Garden');
+  await press('Save');
+  expect(api.updateEvent).toHaveBeenCalledWith(stored, { venueName: 'Garden' });
+});
+
+test('the map shows only with a key, and a tap on it drops the pin', () => {
+  const onDrop = jest.fn();
+  expect(render(<PinMap pin={undefined} onDrop={onDrop} />).toJSON()).toBeNull();
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'key';
+  render(<PinMap pin={undefined} onDrop={onDrop} />);
+  delete process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+  fireEvent.press(screen.getByLabelText(/^Map/), {
+    nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
+  });
+  expect(onDrop).toHaveBeenCalledWith({ lat: 1, lon: 2 });
+});
+
+describe('typed coordinates', () => {
+  test.each([
+    '12.5, -77.25',
+    '12.5,-77.25',
+    ' (12.5, −77.25) ',
+    '12.5 -77.25',
+    '12,5; -77,25',
+    '12,5, -77,25',
+    '12.5° N, 77.25° W',
+    `12°30'00.0"N 77°15'00.0"W`,
+    '\u200e१२.५, -७७.२५',
+  ])('%s', (typed) => expect(parsePoint(typed)).toEqual({ lat: 12.5, lon: -77.25 }));
+
+  test.each(['12.97', '12,97', '12,97,77', '12.97, 77.59, 3', '77.59 E, 12.97 N', 'Bengaluru'])(
+    '“%s” is not guessed at',
+    (typed) => expect(parsePoint(typed)).toBeUndefined(),
+  );
+
+  test('a place reads back as it was written', () => {
+    const degrees = (max: number) =>
+      fc.integer({ min: -max * 1e7, max: max * 1e7 }).map((units) => units / 1e7);
+    fc.assert(
+      fc.property(degrees(90), degrees(180), (lat, lon) => {
+        expect(parsePoint(formatPoint({ lat, lon }))).toEqual({ lat, lon });
+      }),
+      { seed: 5 },
+    );
+  });
+});
