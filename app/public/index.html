@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* The date library's buttons are under 44 px, and take no style from outside. */
+      #calendar button,
+      #calendar [data-testid$='-month-container'] {
+        min-width: 44px;
+        min-height: 44px;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #000;

@@ -6,8 +6,8 @@ export const columnWidth = 600;
 export const touchTarget = 44;
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center', padding: space.m, gap: space.m },
   stack: { gap: space.m },
   tightStack: { gap: space.xs },
@@ -15,5 +15,5 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   grow: { flexGrow: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  centredText: { textAlign: 'center' },
+  centredText: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DatePickerModal, en, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 import { layout } from '../../assets/styles/layout';
-import { i18n } from '../../i18n';
 import { formatDate, formatTime } from '../../i18n/times';
 import type { WallClock } from '../../rules/eventForm';
+import { DateDialog } from './DateDialog';
 import { FieldNote } from './FieldNote';
 import { PickerRow } from './PickerRow';
-
-registerTranslation('en', en);
+import { TimeDialog } from './TimeDialog';
 
 interface Props {
   dateLabel: string;
@@ -22,7 +20,6 @@ interface Props {
 export function WallClockField({ dateLabel, timeLabel, value, onChange, error }: Props) {
   const [open, setOpen] = useState<'date' | 'time'>();
   const close = () => setOpen(undefined);
-  const [hours = 18, minutes = 0] = value.time?.split(':').map(Number) ?? [];
 
   function pick(part: WallClock) {
     close();
@@ -51,28 +48,10 @@ export function WallClockField({ dateLabel, timeLabel, value, onChange, error }:
       </View>
       <FieldNote error={error} />
       {open === 'date' ? (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale="en"
-          label={dateLabel}
-          date={value.date ? new Date(`${value.date}T12:00`) : undefined}
-          onDismiss={close}
-          onConfirm={({ date }) => (date ? pick({ date: i18n.strftime(date, '%Y-%m-%d') }) : close())}
-        />
+        <DateDialog title={dateLabel} value={value.date} onPick={(date) => pick({ date })} onClose={close} />
       ) : null}
       {open === 'time' ? (
-        <TimePickerModal
-          visible
-          locale="en"
-          label={timeLabel}
-          hours={hours}
-          minutes={minutes}
-          onDismiss={close}
-          onConfirm={(time) =>
-            pick({ time: [time.hours, time.minutes].map((part) => String(part).padStart(2, '0')).join(':') })
-          }
-        />
+        <TimeDialog title={timeLabel} value={value.time} onPick={(time) => pick({ time })} onClose={close} />
       ) : null}
     </View>
   );
