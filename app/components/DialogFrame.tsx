@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '../assets/styles/layout';
 import { useAppTheme } from '../assets/styles/theme';
@@ -21,7 +21,14 @@ interface Props {
 
 /** In the platform's modal, because Paper's lets the keyboard's focus wander behind it on the web. */
 export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, children }: Props) {
-  const { colors } = useAppTheme();
+  const theme = useAppTheme();
+  const { colors } = theme;
+  // Outlined fields fill themselves with the theme's background.
+  const onCard = useMemo(
+    () => ({ ...theme, colors: { ...theme.colors, background: theme.colors.elevation.level3 } }),
+    [theme],
+  );
+  const content = <ThemeProvider theme={onCard}>{children}</ThemeProvider>;
   const { top, bottom } = useSafeAreaInsets();
   const heading = (
     <Text variant="titleLarge" role="heading" aria-level={2}>
@@ -45,7 +52,7 @@ export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, ch
             {ownScrolling ? (
               <View style={[styles.content, layout.shrink]}>
                 {heading}
-                {children}
+                {content}
               </View>
             ) : (
               <ScrollView
@@ -54,7 +61,7 @@ export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, ch
                 keyboardShouldPersistTaps="handled"
               >
                 {heading}
-                {children}
+                {content}
               </ScrollView>
             )}
             <View style={styles.footer}>{footer}</View>

@@ -1,18 +1,21 @@
 import { eventDetails, latitude, longitude, type WeddingEvent } from '@wedding/contract';
 import { z } from 'zod';
 import { t } from '../i18n';
-import { dateOf, timeOf } from '../i18n/times';
+import { dateOf, formatTime, timeOf } from '../i18n/times';
 import { formatPoint, parsePoint, pointOf, type Point } from './coordinates';
+import { parseTime } from './typedTime';
 
 export interface WallClock {
   date?: string;
-  time?: string;
+  /** As typed. */
+  time: string;
 }
 
-const wallClock = z
-  .custom<WallClock>()
-  .refine(({ date, time }) => date && time, t('eventForm.pickBoth'))
-  .transform(({ date, time }) => `${date}T${time}`);
+const wallClock = z.custom<WallClock>().transform(({ date, time: typed }, context) => {
+  const time = parseTime(typed);
+  if (!date || !time) context.addIssue(t(date ? 'eventForm.timeInvalid' : 'eventForm.pickDate'));
+  return `${date}T${time}`;
+});
 
 const point = z.object({ lat: latitude, lon: longitude });
 
@@ -28,7 +31,8 @@ export const coordinates = z.string().transform((text, context) => {
 
 export const eventForm = eventDetails.extend({ coordinates, localStart: wallClock, localEnd: wallClock });
 
-const split = (text?: string): WallClock => (text ? { date: dateOf(text), time: timeOf(text) } : {});
+const split = (text?: string): WallClock =>
+  text ? { date: dateOf(text), time: formatTime(timeOf(text)) } : { time: '' };
 
 const typedPoint = (place?: Point) => (place ? formatPoint(place) : '');
 

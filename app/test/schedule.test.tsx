@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import * as api from '../api/events';
 import { PinMap } from '../device/PinMap';
+import { formatTime } from '../i18n/times';
 import { formatPoint, parsePoint } from '../rules/coordinates';
 import { groupByDate } from '../rules/schedule';
+import { parseTime } from '../rules/typedTime';
 import { EventDetail } from '../screens/EventDetail';
 import EventForm from '../screens/manage/EventForm';
 import { event } from './support/samples';
@@ -61,6 +63,32 @@ test('the map shows only with a key, and a tap on it drops the pin', () => {
     nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
   });
   expect(onDrop).toHaveBeenCalledWith({ lat: 1, lon: 2 });
+});
+
+describe('typed times', () => {
+  test.each([
+    ['7:30 pm', '19:30'],
+    ['7.30P.M.', '19:30'],
+    ['730pm', '19:30'],
+    ['1930', '19:30'],
+    ['19h30', '19:30'],
+    ['12am', '00:00'],
+    ['12 PM', '12:00'],
+    ['0:30', '00:30'],
+    ['07:30', '07:30'],
+  ])('%s is %s', (typed, time) => expect(parseTime(typed)).toBe(time));
+
+  test.each(['', '7:30', '7', '19', '24:00', '19:60', '13 pm', '19:3', 'noon'])(
+    '“%s” is not guessed at',
+    (typed) => expect(parseTime(typed)).toBeUndefined(),
+  );
+
+  test('every minute of the day reads back as it is shown', () => {
+    for (let minute = 0; minute < 24 * 60; minute += 1) {
+      const time = new Date(minute * 60_000).toISOString().slice(11, 16);
+      expect([parseTime(time), parseTime(formatTime(time))]).toEqual([time, time]);
+    }
+  });
 });
 
 describe('typed coordinates', () => {

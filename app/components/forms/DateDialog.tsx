@@ -7,14 +7,14 @@ import { DialogFrame } from '../DialogFrame';
 
 registerTranslation('en', en);
 
-export interface PartDialogProps {
+interface Props {
   title: string;
   value: string | undefined;
   onPick(value: string): void;
   onClose(): void;
 }
 
-export const DateDialog = ({ title, value, onPick, onClose }: PartDialogProps) => (
+export const DateDialog = ({ title, value, onPick, onClose }: Props) => (
   <DialogFrame
     title={title}
     onClose={onClose}

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../assets/styles/layout';
+import { Text, TextInput } from 'react-native-paper';
+import { layout, space } from '../../assets/styles/layout';
 import { formatDate, formatTime } from '../../i18n/times';
 import type { WallClock } from '../../rules/eventForm';
+import { parseTime } from '../../rules/typedTime';
 import { DateDialog } from './DateDialog';
 import { FieldNote } from './FieldNote';
 import { PickerRow } from './PickerRow';
-import { TimeDialog } from './TimeDialog';
 
 interface Props {
   dateLabel: string;
@@ -16,45 +17,61 @@ interface Props {
   error?: string;
 }
 
-/** The date and the time stay apart, as text, so the phone's own zone never touches them. */
+/**
+ * The date and the time stay apart, as text, so the phone's own zone never touches them. The time is
+ * typed, because the date library's time picker turns a typed 30 into 03.
+ */
 export function WallClockField({ dateLabel, timeLabel, value, onChange, error }: Props) {
-  const [open, setOpen] = useState<'date' | 'time'>();
-  const close = () => setOpen(undefined);
+  const [picking, setPicking] = useState(false);
 
-  function pick(part: WallClock) {
-    close();
-    onChange({ ...value, ...part });
+  function showAsUnderstood() {
+    const time = parseTime(value.time);
+    if (time) onChange({ ...value, time: formatTime(time) });
   }
 
   return (
     <View style={layout.tightStack}>
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, styles.row]}>
         <View style={styles.date}>
           <PickerRow
             label={dateLabel}
             icon="calendar"
             shown={value.date && formatDate(value.date)}
-            onPress={() => setOpen('date')}
+            onPress={() => setPicking(true)}
           />
         </View>
-        <View style={layout.grow}>
-          <PickerRow
-            label={timeLabel}
-            icon="clock-outline"
-            shown={value.time && formatTime(value.time)}
-            onPress={() => setOpen('time')}
+        <View style={[layout.tightStack, styles.time]}>
+          <Text aria-hidden>{timeLabel}</Text>
+          <TextInput
+            mode="outlined"
+            style={{ height: space.xl }}
+            aria-label={timeLabel}
+            placeholder={formatTime('19:30')}
+            value={value.time}
+            onChangeText={(time) => onChange({ ...value, time })}
+            onBlur={showAsUnderstood}
+            autoCorrect={false}
           />
         </View>
       </View>
       <FieldNote error={error} />
-      {open === 'date' ? (
-        <DateDialog title={dateLabel} value={value.date} onPick={(date) => pick({ date })} onClose={close} />
-      ) : null}
-      {open === 'time' ? (
-        <TimeDialog title={timeLabel} value={value.time} onPick={(time) => pick({ time })} onClose={close} />
+      {picking ? (
+        <DateDialog
+          title={dateLabel}
+          value={value.date}
+          onClose={() => setPicking(false)}
+          onPick={(date) => {
+            setPicking(false);
+            onChange({ ...value, date });
+          }}
+        />
       ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 2, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  date: { flexGrow: 2, flexBasis: 160 },
+  time: { flexGrow: 1, flexBasis: 124, minWidth: 0 },
+});
