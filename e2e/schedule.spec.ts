@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+import { dinner, must, openWedding, signUp } from '../server/test/support/world';
+import { expect, test } from './support/fixtures';
+import { button, choose, dialog, enter, field, signIn, tab, text } from './support/steps';
+
+const venue = (page: Page) => page.getByRole('link', { name: /Directions/ });
+
+async function pickDay(page: Page, picker: string, [year, month, day]: number[]) {
+  await button(page, new RegExp(`^${picker}:`)).click();
+  await page.getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-${day}`).click();
+}
+
+const typeTime = (page: Page, name: string, time: string) => field(page, name).fill(time);
+
+/** The calendar opens on the browser's month, so the browser is told which that is. */
+async function managerIn(page: Page, month: string, manager: { phone: string }) {
+  await page.clock.install({ time: `${month}-02T12:00:00Z` });
+  return enter(page, manager, 'Manage');
+}
+
+async function fillEvent(page: Page, name: string, day: number[], start: string, end: string) {
+  await button(page, 'Add event').click();
+  await field(page, 'Event name').fill(name);
+  await field(page, 'Venue').fill(`${name} Hall`);
+  await field(page, 'Address').fill('1 Main Road');
+  await pickDay(page, 'Start date', day);
+  await typeTime(page, 'Start time', start);
+  await typeTime(page, 'End time', end);
+}
+
+async function save(page: Page) {
+  await button(page, 'Save').click();
+  await expect(button(page, /^Details/)).toBeVisible();
+}
+
+test('check 5: build the schedule', async ({ newPhone, world }) => {
+  await must(world.manager.delete(world.eventPath));
+  const guest = await enter(await newPhone(), await world.addGuest(), 'Events');
+  await expect(text(guest, 'No events scheduled.')).toBeVisible();
+  const page = await managerIn(await newPhone(), '2030-12', world.manager);
+
+  await fillEvent(page, 'Party', [2030, 12, 15], '00:30', '03:00');
+  await save(page);
+  await button(page, 'Back').click();
+  await fillEvent(page, 'Sangeet', [2030, 12, 14], '7.30pm', '11 PM');
+  await save(page);
+
+  await expect(guest.getByRole('group')).toHaveText([
+    'Sat 14 Dec 2030SangeetSangeet HallSat 14 Dec, 7:30 PM',
+    'Sun 15 Dec 2030PartyParty HallSun 15 Dec, 12:30 AM',
+  ]);
+  await expect(text(guest, 'Times are on the wedding’s clock: Asia/Kolkata.')).toBeVisible();
+
+  for (const edit of [1, 2, 3]) {
+    await button(page, /^Details/).click();
+    await field(page, 'Venue').fill(`Hall ${edit}`);
+    await save(page);
+  }
+  expect((await must(world.manager.get(`${world.path}/events`))).items[0]).toMatchObject({
+    venueName: 'Hall 3',
+    startsAt: '2030-12-14T14:00:00.000Z',
+  });
+});
+
+test('check 6: directions', async ({ newPhone, world }) => {
+  const page = await enter(await newPhone(), world.manager, 'Manage');
+  await button(page, /^Reception/).click();
+  await button(page, /^Details/).click();
+  await field(page, 'Coordinates (optional)').fill('12.97, 77.59');
+  await save(page);
+
+  const guest = await enter(await newPhone(), await world.addGuest(), 'Events');
+  await guest.context().route('https://www.google.com/**', (route) => route.fulfill({ body: 'A maps app' }));
+  await button(guest, /^Reception/).click();
+  await expect(venue(guest)).toContainText('Lakeside Hall4 Ulsoor Road');
+  const [maps] = await Promise.all([guest.context().waitForEvent('page'), venue(guest).click()]);
+  await expect(maps).toHaveURL('https://www.google.com/maps/dir/?api=1&destination=12.97%2C77.59');
+  await expect(venue(guest)).toBeVisible();
+});
+
+test('check 7: menu', async ({ newPhone, world }) => {
+  await must(world.manager.post(`${world.path}/events`, { ...dinner, name: 'Brunch' }));
+  const page = await enter(await newPhone(), world.manager, 'Manage');
+  await button(page, /^Reception/).click();
+  await button(page, /^Menu/).click();
+  for (const [name, course] of [
+    ['Kulfi', /Desserts/],
+    ['Soup', /Starters/],
+    ['Biryani', /Mains/],
+  ] as const) {
+    await button(page, 'Add dish').click();
+    await field(page, 'Dish name').fill(name);
+    await choose(page, 'Course', course);
+    if (name === 'Kulfi') {
+      await field(page, 'Allergens (optional)').fill('milk, nuts,');
+      await page.getByRole('switch', { name: 'Vegetarian' }).click();
+    }
+    await button(page, 'Save').click();
+    await expect(text(page, name)).toBeVisible();
+  }
+
+  const guest = await enter(await newPhone(), await world.addGuest(), 'Events');
+  await button(guest, /^Reception/).click();
+  await expect(guest.locator('body')).toContainText(
+    /StartersSoupMainsBiryaniDessertsKulfiVegetarianContains: milkContains: nuts/,
+  );
+  await guest.goBack();
+  await button(guest, /^Brunch/).click();
+  await expect(text(guest, 'Menu not published yet.')).toBeVisible();
+});
+
+test('the event form names each cause, keeps its values, and asks before discarding them', async ({
+  newPhone,
+  server,
+}) => {
+  const world = await openWedding(server.send, 'America/Denver');
+  const page = await managerIn(await newPhone(), '2030-03', world.manager);
+  await fillEvent(page, 'Vows', [2030, 3, 10], '02:30', '01:00');
+  async function expectRefusal(cause: RegExp) {
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toHaveText(cause);
+  }
+
+  await field(page, 'Coordinates (optional)').fill('200, 10');
+  await expectRefusal(/Latitude must be a number from -90 to 90/);
+  await field(page, 'Coordinates (optional)').fill('0, 0');
+  await expectRefusal(/The clocks in America\/Denver skip 02:30/);
+  await pickDay(page, 'Start date', [2030, 3, 16]);
+  await typeTime(page, 'Start time', '10:00');
+  await expectRefusal(/The end must be after the start/);
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await pickDay(page, 'End date', [2030, 3, 16]);
+  await typeTime(page, 'End time', '12:00');
+  await save(page);
+  expect((await must(world.manager.get(`${world.path}/events`))).items[0]).toMatchObject({
+    name: 'Vows',
+    startsAt: '2030-03-16T16:00:00.000Z',
+    lat: 0,
+    lon: 0,
+  });
+});
+
+test('events and menus open from the device when the server is gone, though never seen before', async ({
+  newPhone,
+  world,
+}) => {
+  await must(
+    world.manager.post(`${world.eventPath}/menu`, {
+      course: 'main',
+      name: 'Dal',
+      vegetarian: true,
+      allergens: [],
+    }),
+  );
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/(?=.*Dal)(?=.*Ulsoor)/);
+
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket('**/live', (socket) => socket.close());
+  await page.reload();
+  await expect(text(page, 'Offline')).toBeVisible();
+  await tab(page, 'Manage').click();
+  await expect(button(page, 'Add event')).toBeDisabled();
+  await tab(page, 'Events').click();
+  await button(page, /^Reception/).click();
+  await expect(text(page, 'Dal')).toBeVisible();
+});
+
+test('after a leak, the code is replaced and the intruder removed', async ({ newPhone, world }) => {
+  const intruder = await enter(await newPhone(), await world.addGuest('Eve', 'Smith'), 'Events');
+  const page = await enter(await newPhone(), world.manager, 'Manage');
+  await button(page, 'Replace code').click();
+  await button(page, 'Replace').click();
+  await expect(page.getByTestId('join-code')).not.toHaveText(world.wedding.joinCode);
+
+  await button(page, 'Members').click();
+  await button(page, 'Remove Eve Smith').click();
+  await button(page, 'Remove').click();
+  await expect(text(page, 'Eve Smith')).toBeHidden();
+  await expect(text(intruder, 'No weddings yet.')).toBeVisible();
+});
+
+test('Profile: names are edited, a wedding is left, and its last manager is held back', async ({
+  newPhone,
+  world,
+}) => {
+  const page = await enter(await newPhone(), await world.addGuest(), 'Profile');
+  const manager = await enter(await newPhone(), world.manager, 'Profile');
+  await button(manager, 'Delete account').click();
+  await button(manager, 'Delete').click();
+  await expect(dialog(manager)).toContainText('“Maya & Tom” needs a manager.');
+
+  await button(page, 'Edit names').click();
+  await field(page, 'Last name').fill('Iyer');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Gita Iyer')).toBeVisible();
+  await button(page, 'Leave this wedding').click();
+  await button(page, 'Leave').click();
+  await expect(text(page, 'No weddings yet.')).toBeVisible();
+});
+
+test('an account with no wedding can be deleted', async ({ newPhone, server }) => {
+  const person = await signUp(server.send);
+  const page = await signIn(await newPhone(), person);
+  await button(page, 'Profile').click();
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Register')).toBeVisible();
+  expect((await person.get('/me')).status).toBe(401);
+});
