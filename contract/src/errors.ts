@@ -19,6 +19,7 @@ export const refusals = {
   limit_reached: [409, 'The limit has been reached.'],
   too_large: [413, 'This is too large.'],
   wrong_type: [415, 'This kind of content is not accepted.'],
+  broken_picture: [415, 'This picture is damaged and cannot be read.'],
   not_enough_seats: [422, 'Not enough seats at this table.'],
   dining_closed: [422, 'This event is not taking table requests.'],
   wrong_table: [422, 'That table is not one of this event’s.'],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuery } from './fields';
 import { limits } from './limits';
 
 export const photo = z.object({
@@ -17,6 +18,10 @@ export const photo = z.object({
 export type Photo = z.infer<typeof photo>;
 
 export const photoChanges = z.object({ hidden: z.boolean({ error: 'Hidden must be true or false.' }) });
+
+export const photoQuery = pageQuery.extend({
+  mine: z.stringbool({ error: 'Mine must be true or false.' }).optional(),
+});
 
 interface Size {
   width: number;

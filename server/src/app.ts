@@ -14,6 +14,8 @@ import { describeRoutes } from './http/openApi';
 import { requireSignIn } from './http/signIn';
 import { webBuild } from './http/webBuild';
 import { noticeRoutes } from './notices/routes';
+import { openDarkroom } from './photos/darkroom';
+import { photoRoutes } from './photos/routes';
 import type { Database } from './platform/database';
 import { Refusal } from './platform/refusal';
 import type { Settings } from './platform/settings';
@@ -27,6 +29,7 @@ const features = [
   menuRoutes,
   tableRoutes,
   reservationRoutes,
+  photoRoutes,
   noticeRoutes,
 ];
 
@@ -52,6 +55,9 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
     bodyLimit: limits.jsonBytes,
     frameworkErrors: answerErrors(database),
   });
+
+  const darkroom = await openDarkroom(database, settings, app.log);
+  app.addHook('onClose', darkroom.close);
 
   speakJson(app);
   app.setErrorHandler(answerErrors(database));
@@ -84,7 +90,7 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
     });
     await requireSignIn(api, database, settings.RATE_LIMIT);
     await describeRoutes(api);
-    for (const routes of features) await api.register(routes, { database });
+    for (const routes of features) await api.register(routes, { database, darkroom });
   });
 
   return app;

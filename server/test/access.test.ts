@@ -1,14 +1,17 @@
 import { expect, test } from 'vitest';
 import { serverForFile } from './support/inProcess';
+import { saveSelfie, upload } from './support/photos';
+import { blankPicture, form, selfies } from './support/pictures';
 import { clientOf, dinner, freshPhone, must, openWedding, password, signUp } from './support/world';
 
 const server = serverForFile();
 const { send } = server;
 
+const [picture, selfie] = await Promise.all([blankPicture(), selfies.inSample6()]);
 const dish = { course: 'main', name: 'Dal', vegetarian: true, allergens: [] };
 
 /** A wedding with one of everything, none of it the calling guest's. */
-async function furnish() {
+async function furnish(route = '') {
   const world = await openWedding(send);
   const owner = await world.addGuest();
   const table = await world.addTable('1', 8);
@@ -19,6 +22,10 @@ async function furnish() {
     members: owner.id,
     menu: (await must(world.manager.post(`${world.eventPath}/menu`, dish))).id,
     reservations: (await world.ask(owner, 2)).id,
+    // Only where they are used, since each costs a worker's time.
+    photos: route.includes(' /photos/') && (await upload(world.manager, world.path)).id,
+    selfies:
+      route.includes('/selfies/') && (await saveSelfie(world.manager, selfie)).selfieUrl.split('/').pop(),
   };
   return { world, ids };
 }
@@ -79,6 +86,18 @@ const rows: Record<string, [number[], ((furnished: Furnished) => unknown)?]> = {
   'PATCH /reservations/:id': [managers(200), ({ ids }) => ({ action: 'accept', tableId: ids.tables })],
   'GET /reservations/:id/history': [managers(200)],
   'GET /weddings/:id/events/:eventId/seating.csv': [managers(200)],
+
+  'POST /me/selfie': [signedIn(200), () => form(selfie)],
+  'DELETE /me/selfie': [signedIn(204)],
+  'GET /selfies/:id': [[401, 404, 404, 404, 200]],
+  'POST /weddings/:id/photos': [members(201), () => form(picture)],
+  'GET /weddings/:id/photos': [members(200)],
+  'GET /photos/:id': [members(200)],
+  'GET /photos/:id/picture': [members(200)],
+  'GET /photos/:id/thumbnail': [members(200)],
+  'PATCH /photos/:id': [managers(200), () => ({ hidden: true })],
+  // The manager is its uploader.
+  'DELETE /photos/:id': [managers(204)],
 };
 
 /** Each parameter takes the id of the collection named before it. */
@@ -102,7 +121,7 @@ test('every route has a row', () => {
 
 test.each(Object.entries(rows))('%s', async (route, [expected, bodyFor]) => {
   const [method, pattern] = route.split(' ') as [string, string];
-  const [furnished, elsewhere] = await Promise.all([furnish(), furnish()]);
+  const [furnished, elsewhere] = await Promise.all([furnish(route), furnish()]);
   const { world, ids } = furnished;
   const call = (caller: any, path: string) => caller[method.toLowerCase()](path, bodyFor?.(furnished));
 

@@ -1,24 +1,17 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { Credentials, Names, Registration, Session, User } from '@wedding/contract';
+import type { Credentials, Names, Registration, Session } from '@wedding/contract';
 import { resetRequestLists } from '../dining/requestList';
+import { discardMedia } from '../photos/looseMedia';
+import { dropPhotos } from '../photos/release';
 import type { Database } from '../platform/database';
 import { found, Refusal } from '../platform/refusal';
-import type { Schema } from '../platform/schema';
 import { newId, now } from '../platform/stamps';
 import { announceChange, lockWeddingsOf } from '../weddings/lock';
 import { dropMember } from '../weddings/members';
 import { checkNotPaused, countMiss, forgiveMisses } from './guesses';
 import { changeAccount } from './lock';
+import { toUser } from './queries';
 import { endSessions, startSession } from './sessions';
-
-const toUser = ({ id, phone, firstName, lastName, createdAt }: Schema['users']): User => ({
-  id,
-  phone,
-  firstName,
-  lastName,
-  selfieUrl: null,
-  createdAt,
-});
 
 export async function register(database: Database, { password, ...person }: Registration): Promise<Session> {
   const passwordHash = await hash(password);
@@ -77,11 +70,13 @@ export const rename = (database: Database, userId: string, changes: Partial<Name
   });
 
 export const deleteAccount = (database: Database, userId: string) =>
-  changeAccount(database, userId, async (transaction) => {
+  changeAccount(database, userId, async (transaction, { selfieId }) => {
     for (const change of await lockWeddingsOf(transaction, userId)) {
+      await dropPhotos(change, { uploaderId: userId });
       await dropMember(change, userId);
       await resetRequestLists(change);
     }
+    if (selfieId) await discardMedia(transaction.db, [selfieId]);
     await endSessions(transaction, userId);
     await transaction.db.deleteFrom('users').where('id', '=', userId).execute();
   });

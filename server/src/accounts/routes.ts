@@ -1,8 +1,9 @@
 import { credentials, names, registration, session, user } from '@wedding/contract';
 import { created, noContent, ok, type Routes } from '../http/routing';
+import type { Darkroom } from '../photos/darkroom';
 import { deleteAccount, readUser, register, rename, signIn, signOut } from './accounts';
 
-export const accountRoutes: Routes = async (api, { database }) => {
+export const accountRoutes: Routes<{ darkroom: Darkroom }> = async (api, { database, darkroom }) => {
   api.post(
     '/auth/register',
     {
@@ -42,6 +43,7 @@ export const accountRoutes: Routes = async (api, { database }) => {
     { schema: { summary: 'Delete the account', response: noContent } },
     async (request, reply) => {
       await deleteAccount(database, request.userId);
+      await darkroom.sweep();
       return reply.code(204).send();
     },
   );

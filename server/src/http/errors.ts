@@ -23,7 +23,9 @@ function toRefusal(error: FastifyError, database: Database): Refusal {
         message: `A JSON body can be at most ${limits.jsonBytes / 1024} KB.`,
       });
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
-      return new Refusal('wrong_type', { message: 'Send the body as application/json.' });
+      return new Refusal('wrong_type', {
+        message: 'Send data as application/json, and a picture as multipart/form-data.',
+      });
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return invalidField('body', 'The body is not valid JSON.');
   }

@@ -11,6 +11,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Lets callers in without a token. Every other route needs one. */
     open?: boolean;
+    /** Counts the call apart from the others, since one screen of photos makes dozens. */
+    picture?: boolean;
   }
 }
 

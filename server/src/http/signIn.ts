@@ -4,15 +4,16 @@ import { findSession } from '../accounts/sessions';
 import type { Database } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 
+const picturesPerMinute = 20_000;
+
 /** Makes every route of `api` need a token, unless it says `open`. */
 export async function requireSignIn(api: FastifyInstance, database: Database, callsPerMinute: number) {
   await api.register(rateLimit, { global: false });
-  const countCall = api.createRateLimit({
-    max: callsPerMinute,
-    timeWindow: 60_000,
-    // Never the address: a whole venue shares one.
-    keyGenerator: (request) => request.userId,
-  });
+  // Never by address: a whole venue shares one.
+  const counterUpTo = (max: number) =>
+    api.createRateLimit({ max, timeWindow: 60_000, keyGenerator: (request) => request.userId });
+  const countCall = counterUpTo(callsPerMinute);
+  const countPicture = counterUpTo(picturesPerMinute);
 
   api.decorateRequest('userId', '');
   api.decorateRequest('tokenHash', '');
@@ -26,7 +27,7 @@ export async function requireSignIn(api: FastifyInstance, database: Database, ca
     request.userId = session.userId;
     request.tokenHash = session.tokenHash;
 
-    const calls = await countCall(request);
+    const calls = await (request.routeOptions.config.picture ? countPicture : countCall)(request);
     if (!calls.isAllowed && calls.isExceeded) {
       reply.header('retry-after', calls.ttlInSeconds);
       throw new Refusal('too_many_tries');

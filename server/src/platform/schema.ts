@@ -1,4 +1,4 @@
-import type { CancelCause, Dish, HistoryEntry, Notice, Role, Status } from '@wedding/contract';
+import type { CancelCause, Dish, HistoryEntry, Notice, Photo, Role, Status } from '@wedding/contract';
 
 // SQLite binds neither booleans nor dates, so both databases hold flags as 0 or 1 and instants as ISO text.
 export type Flag = 0 | 1;
@@ -11,6 +11,8 @@ export interface Schema {
     firstName: string;
     lastName: string;
     passwordHash: string;
+    selfieId: string | null;
+    faceEmbedding: Buffer | null;
     /** Raised to lock the account. */
     rev: number;
     createdAt: string;
@@ -70,4 +72,26 @@ export interface Schema {
     fingerprint: string | null;
   };
   notices: Notice & { userId: string };
+  photos: Omit<Photo, 'mediaUrl' | 'thumbnailUrl' | 'hidden'> & {
+    /** Of the bytes that were uploaded. */
+    digest: string;
+    attempts: number;
+    /** From when a process may take the photo to match it. Null once matching has ended. */
+    claimableAt: string | null;
+    hidden: Flag;
+  };
+  photoFaces: {
+    id: string;
+    photoId: string;
+    weddingId: string;
+    x: number;
+    y: number;
+    width: number;
+    height: number;
+    embedding: Buffer;
+  };
+  /** Every pair of a face and a member's selfie that reaches the matching cosine. */
+  likenesses: { faceId: string; photoId: string; userId: string; weddingId: string; score: number };
+  rematches: { id: string; userId: string; weddingId: string };
+  looseMedia: { id: string; removeAt: string };
 }

@@ -4,3 +4,5 @@ import { v7 } from 'uuid';
 export const newId = (): string => v7();
 
 export const now = () => new Date().toISOString();
+
+export const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();

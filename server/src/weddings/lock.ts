@@ -45,6 +45,17 @@ export const changeWedding = <Result>(
     return work(change, await checkAccess(change.db, actor, needed));
   });
 
+/** For work that no request asked for: there is no role to check, and the wedding may be gone by now. */
+export const changeWeddingIfAny = (
+  database: Database,
+  actor: Actor,
+  work: (change: WeddingChange) => Promise<void>,
+) =>
+  database.write(async (transaction) => {
+    const change = await lockWedding(transaction, actor);
+    if (change) await work(change);
+  });
+
 /** Locks every wedding that names this user, always in id order so that two callers cannot deadlock. */
 export async function lockWeddingsOf(transaction: Transaction, userId: string) {
   const { db } = transaction;
@@ -54,6 +65,7 @@ export async function lockWeddingsOf(transaction: Transaction, userId: string) {
     .where('userId', '=', userId)
     .union(db.selectFrom('reservations').select('weddingId').where('guestId', '=', userId))
     .union(db.selectFrom('reservations').select('weddingId').where('decidedBy', '=', userId))
+    .union(db.selectFrom('photos').select('weddingId').where('uploaderId', '=', userId))
     .union(db.selectFrom('weddings').select('id as weddingId').where('createdBy', '=', userId))
     .orderBy('weddingId')
     .execute();

@@ -1,5 +1,7 @@
 import { fullName, type Member, type Role } from '@wedding/contract';
 import { releaseSeatsOf } from '../dining/release';
+import { forgetLikenesses } from '../photos/matching/likenesses';
+import { dropPhotos } from '../photos/release';
 import type { Database, Queries } from '../platform/database';
 import { naturalOrder } from '../platform/naturalOrder';
 import { found, Refusal } from '../platform/refusal';
@@ -55,13 +57,15 @@ export const setRole = (database: Database, actor: Actor, userId: string, role: 
     return { ...member, role };
   });
 
-/** Frees the member's seats. A wedding goes with its only member. */
+/** Frees the member's seats and forgets their matches. Their photos stay. A wedding goes with its only member. */
 export async function dropMember(change: WeddingChange, userId: string) {
   const { db, wedding } = change;
   if (!(await findMembership(db, { userId, weddingId: wedding.id }))) return;
 
   const alone = (await countMembers(change)) === 1;
-  if (!alone) await requireAnotherManager(change, userId);
+  if (alone) await dropPhotos(change);
+  else await requireAnotherManager(change, userId);
+  await forgetLikenesses(change, userId);
   await db
     .deleteFrom('memberships')
     .where('userId', '=', userId)

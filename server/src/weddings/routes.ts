@@ -10,13 +10,14 @@ import {
 } from '@wedding/contract';
 import { z } from 'zod';
 import { actorOf, byId, created, noContent, ok, type Routes } from '../http/routing';
+import type { Darkroom } from '../photos/darkroom';
 import { listMembers, removeMember, setRole } from './members';
 import { listTimezones } from './timezones';
 import { createWedding, joinWedding, listWeddings, replaceJoinCode } from './weddings';
 
 const byMember = byId.extend({ userId: id });
 
-export const weddingRoutes: Routes = async (api, { database }) => {
+export const weddingRoutes: Routes<{ darkroom: Darkroom }> = async (api, { database, darkroom }) => {
   let timezones: ReturnType<typeof listTimezones> | undefined;
   api.get(
     '/timezones',
@@ -73,6 +74,7 @@ export const weddingRoutes: Routes = async (api, { database }) => {
     { schema: { summary: 'Leave, or remove a member (managers)', params: byMember, response: noContent } },
     async (request, reply) => {
       await removeMember(database, actorOf(request), request.params.userId);
+      await darkroom.sweep();
       return reply.code(204).send();
     },
   );

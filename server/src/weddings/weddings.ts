@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { joinCodeAlphabet, limits, type NewWedding, type Role, type Wedding } from '@wedding/contract';
 import { checkNotPaused, countMiss } from '../accounts/guesses';
 import { changeAccount } from '../accounts/lock';
+import { queueRematch } from '../photos/matching/rematch';
 import type { Database, Queries } from '../platform/database';
 import { invalidField, refuseAbove, Refusal } from '../platform/refusal';
 import type { Schema } from '../platform/schema';
@@ -100,6 +101,7 @@ export async function joinWedding(database: Database, userId: string, code: stri
       .insertInto('memberships')
       .values({ ...newcomer, role: 'guest', joinedAt: change.at })
       .execute();
+    await queueRematch(change, userId);
     announceChange(change, 'members', 'managers');
     change.announce({ type: 'userChanged', userId, topic: 'weddings' });
     return toWedding(change.wedding, 'guest');

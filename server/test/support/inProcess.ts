@@ -1,9 +1,12 @@
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, inject, vi } from 'vitest';
 import { buildApp } from '../../src/app';
 import { openDatabase } from '../../src/platform/openDatabase';
 import { readSettings } from '../../src/platform/settings';
 import { freshStorage } from './storage';
 import type { Send } from './world';
+
+// The source has no bundle beside it, so it is pointed at this run's.
+vi.mock('../../src/pictures/workerScript', () => ({ workerScript: `${inject('bundles')}/worker/main.js` }));
 
 /** The real app on a fresh database, for the length of one test file. Requests are injected. */
 export function serverForFile(environment: Record<string, string> = {}) {
@@ -17,8 +20,9 @@ export function serverForFile(environment: Record<string, string> = {}) {
 
   server.send = async (method, url, payload, headers) => {
     const answer = await server.app.inject({ method: method as any, url, payload: payload as any, headers });
-    const isJson = String(answer.headers['content-type']).includes('json');
-    return { status: answer.statusCode, body: isJson ? answer.json() : answer.body };
+    const type = String(answer.headers['content-type']);
+    if (type === 'image/jpeg') return { status: answer.statusCode, body: answer.rawPayload };
+    return { status: answer.statusCode, body: type.includes('json') ? answer.json() : answer.body };
   };
 
   beforeAll(async () => {

@@ -8,9 +8,13 @@ export const sendTo =
   async (method, path, body, headers) => {
     const answer = await fetch(origin + path, {
       method,
-      headers: { 'content-type': 'application/json', ...headers },
-      body: JSON.stringify(body),
+      ...(body instanceof FormData
+        ? { headers, body }
+        : { headers: { 'content-type': 'application/json', ...headers }, body: JSON.stringify(body) }),
     });
+    if (answer.headers.get('content-type') === 'image/jpeg') {
+      return { status: answer.status, body: Buffer.from(await answer.arrayBuffer()) };
+    }
     const text = await answer.text();
     return { status: answer.status, body: text && JSON.parse(text) };
   };

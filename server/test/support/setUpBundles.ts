@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { bundleServer } from '../../bundle';
+import { bundleEntry, bundleServer } from '../../bundle';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -22,10 +22,7 @@ export default async function setUpBundles(project: TestProject) {
   writeFileSync(join(bundles, 'package.json'), '{ "type": "module" }');
 
   const bundleAll = async () => {
-    await Promise.all([
-      bundleServer(bundles),
-      bundleServer(bundles, 'server/test/support/entries/racing.ts'),
-    ]);
+    await Promise.all([bundleServer(bundles), bundleEntry(bundles, 'server/test/support/entries/racing.ts')]);
   };
   await bundleAll();
   project.onTestsRerun(bundleAll);

@@ -2,6 +2,7 @@ import { Migrator, sql, type Migration } from 'kysely';
 import type { Queries } from '../database';
 import { reservations } from './001-reservations';
 import { menusAndGuesses } from './002-menus-and-guesses';
+import { photos } from './003-photos';
 
 const statements = (list: string[]): Migration => ({
   async up(db) {
@@ -13,6 +14,7 @@ const statements = (list: string[]): Migration => ({
 const migrations: Record<string, Migration> = {
   '001-reservations': statements(reservations),
   '002-menus-and-guesses': statements(menusAndGuesses),
+  '003-photos': statements(photos),
 };
 
 export async function migrate(db: Queries) {

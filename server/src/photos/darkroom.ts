@@ -1,0 +1,54 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { PictureWorker } from '../pictures/pictureWorker';
+import { workerScript } from '../pictures/workerScript';
+import { backgroundLoop } from '../platform/backgroundLoop';
+import type { Database } from '../platform/database';
+import type { Settings } from '../platform/settings';
+import { sweepMedia } from './looseMedia';
+import { matchNextPhoto } from './matching/matchPhoto';
+import { rematchNextMember } from './matching/rematch';
+import { openMediaFolder, type MediaFolder } from './mediaFolder';
+
+/** Finds the work that nothing announces, such as what a crashed process left. */
+const lookEveryMs = 5000;
+
+/** What photos need beside the database: their files, the workers, and the work between requests. */
+export interface Darkroom {
+  database: Database;
+  media: MediaFolder;
+  /** Apart from `faceFinder`, so that an upload never waits for matching. */
+  converter: PictureWorker;
+  /** The queue hands it one photo at a time, so a selfie waits for one photo at most. */
+  faceFinder: PictureWorker;
+  /** Removes the files that committed writes have discarded. It never fails: a later sweep tries again. */
+  sweep(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openDarkroom(
+  database: Database,
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Promise<Darkroom> {
+  const media = await openMediaFolder(settings);
+  const converter = new PictureWorker(workerScript);
+  const faceFinder = new PictureWorker(workerScript);
+  const report = (error: Error) => log.error({ stack: error.stack }, 'photo work failed');
+  const sweep = () => sweepMedia(database, media).catch(report);
+
+  const queues = [() => matchNextPhoto(database, media, faceFinder), () => rematchNextMember(database)].map(
+    (step) => backgroundLoop(step, lookEveryMs, report),
+  );
+  const sweeper = backgroundLoop(() => sweep().then(() => false), lookEveryMs, report);
+  database.bulletins.on('committed', (bulletins) => {
+    if (!bulletins.some((bulletin) => 'topic' in bulletin && bulletin.topic === 'photos')) return;
+    for (const queue of queues) queue.wake();
+  });
+
+  async function close() {
+    const stopping = [...queues, sweeper].map((loop) => loop.stop());
+    await Promise.all([...stopping, converter.close(), faceFinder.close()]);
+    await media.close();
+  }
+  return { database, media, converter, faceFinder, sweep, close };
+}

@@ -1,0 +1,48 @@
+import { mkdir, mkdtemp, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { explainFailure } from '../platform/operatorError';
+import { Refusal } from '../platform/refusal';
+import type { Settings } from '../platform/settings';
+
+export const renditions = ['picture', 'thumbnail'] as const;
+export type Rendition = (typeof renditions)[number];
+export type Renditions = Partial<Record<Rendition, Uint8Array>>;
+
+/** The files of photos and selfies, named by id. A file is written once and never changed. */
+export async function openMediaFolder({ DATABASE_URL, DATA_DIR }: Settings) {
+  const temporary = DATABASE_URL === ':memory:';
+  const folder = temporary ? await mkdtemp(join(tmpdir(), 'wedding-media-')) : resolve(DATA_DIR, 'media');
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch(explainFailure('Cannot make the media folder'));
+
+  const pathOf = (id: string, rendition: Rendition) => join(folder, `${id}-${rendition}.jpg`);
+
+  return {
+    pathOf,
+
+    /** Resolves once the files and their names are on disk. */
+    async write(id: string, files: Renditions) {
+      for (const rendition of renditions) {
+        const bytes = files[rendition];
+        if (bytes) await writeFile(pathOf(id, rendition), bytes, { flag: 'wx', mode: 0o600, flush: true });
+      }
+      // Windows cannot sync a folder.
+      if (process.platform === 'win32') return;
+      const listing = await open(folder);
+      await listing.sync().finally(() => listing.close());
+    },
+
+    read: (id: string, rendition: Rendition) =>
+      readFile(pathOf(id, rendition)).catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
+      }),
+
+    remove: (id: string) =>
+      Promise.all(renditions.map((rendition) => rm(pathOf(id, rendition), { force: true }))),
+
+    async close() {
+      if (temporary) await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
+export type MediaFolder = Awaited<ReturnType<typeof openMediaFolder>>;

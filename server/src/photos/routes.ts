@@ -1,0 +1,132 @@
+import multipart from '@fastify/multipart';
+import { instant, pageOf, photo, photoChanges, photoQuery, user } from '@wedding/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { actorOf, byId, created, noContent, ok, type Routes } from '../http/routing';
+import { withUpload } from '../http/upload';
+import { invalidField } from '../platform/refusal';
+import { checkAccess } from '../weddings/access';
+import { addPhoto } from './addPhoto';
+import type { Darkroom } from './darkroom';
+import { renditions, type Rendition } from './mediaFolder';
+import { deletePhoto, listPhotos, readPhoto, setHidden } from './photos';
+import { checkSelfieOwner, deleteSelfie, saveSelfie } from './selfies';
+
+function readTakenAt(field: unknown) {
+  const { data, error } = instant.optional().safeParse(field || undefined);
+  if (error) throw invalidField('takenAt', error.issues[0]?.message ?? '');
+  return data && new Date(data).toISOString();
+}
+
+export const photoRoutes: Routes<{ darkroom: Darkroom }> = async (api, { database, darkroom }) => {
+  await api.register(multipart);
+
+  /** A browser may keep a picture, but must ask before each showing: it may have been hidden since. */
+  async function sendPicture(request: FastifyRequest, reply: FastifyReply, id: string, rendition: Rendition) {
+    const etag = `"${id}"`;
+    const unchanged = request.headers['if-none-match'] === etag;
+    const bytes = unchanged ? undefined : await darkroom.media.read(id, rendition);
+    reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'authorization' });
+    return unchanged ? reply.code(304).send() : reply.type('image/jpeg').send(bytes);
+  }
+
+  api.post(
+    '/me/selfie',
+    { schema: { summary: 'Save a selfie (multipart: file)', response: ok(user) } },
+    async (request) => {
+      const saved = await withUpload(request, (path) => saveSelfie(darkroom, request.userId, path));
+      await darkroom.sweep();
+      return saved;
+    },
+  );
+
+  api.delete(
+    '/me/selfie',
+    { schema: { summary: 'Delete the selfie and its matches', response: noContent } },
+    async (request, reply) => {
+      await deleteSelfie(database, request.userId);
+      await darkroom.sweep();
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/selfies/:id',
+    { config: { picture: true }, schema: { summary: 'The caller’s selfie, as JPEG', params: byId } },
+    async (request, reply) => {
+      await checkSelfieOwner(database, request.userId, request.params.id);
+      return sendPicture(request, reply, request.params.id, 'picture');
+    },
+  );
+
+  api.post(
+    '/weddings/:id/photos',
+    {
+      schema: {
+        summary: 'Upload a photo (multipart: file, takenAt)',
+        params: byId,
+        response: { ...ok(photo), ...created(photo) },
+      },
+    },
+    async (request, reply) => {
+      const actor = actorOf(request);
+      // Before the file is read, so that an outsider costs no decoding.
+      await checkAccess(database.read, actor, 'member');
+      const added = await withUpload(request, (path, fields) =>
+        addPhoto(darkroom, actor, path, readTakenAt(fields.takenAt)),
+      );
+      if (!added.isNew) await darkroom.sweep();
+      return reply.code(added.isNew ? 201 : 200).send(added.photo);
+    },
+  );
+
+  api.get(
+    '/weddings/:id/photos',
+    {
+      schema: {
+        summary: 'Photos, newest first',
+        params: byId,
+        querystring: photoQuery,
+        response: ok(pageOf(photo)),
+      },
+    },
+    (request) => listPhotos(database, actorOf(request), request.query),
+  );
+
+  api.get('/photos/:id', { schema: { summary: 'One photo', params: byId, response: ok(photo) } }, (request) =>
+    readPhoto(database, request.userId, request.params.id),
+  );
+
+  for (const rendition of renditions) {
+    api.get(
+      `/photos/:id/${rendition}`,
+      { config: { picture: true }, schema: { summary: `A photo’s ${rendition}, as JPEG`, params: byId } },
+      async (request, reply) => {
+        const { id } = await readPhoto(database, request.userId, request.params.id);
+        return sendPicture(request, reply, id, rendition);
+      },
+    );
+  }
+
+  api.patch(
+    '/photos/:id',
+    {
+      schema: {
+        summary: 'Hide or unhide a photo (managers)',
+        params: byId,
+        body: photoChanges,
+        response: ok(photo),
+      },
+    },
+    (request) => setHidden(database, request.userId, request.params.id, request.body.hidden),
+  );
+
+  api.delete(
+    '/photos/:id',
+    { schema: { summary: 'Delete a photo (its uploader)', params: byId, response: noContent } },
+    async (request, reply) => {
+      await deletePhoto(database, request.userId, request.params.id);
+      await darkroom.sweep();
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,57 @@
+import { changeAccount } from '../accounts/lock';
+import { toUser } from '../accounts/queries';
+import { embeddingBytes } from '../faces/storedEmbedding';
+import type { Database, Transaction } from '../platform/database';
+import { found } from '../platform/refusal';
+import type { Schema } from '../platform/schema';
+import { newId } from '../platform/stamps';
+import { lockWeddingsOf } from '../weddings/lock';
+import type { Darkroom } from './darkroom';
+import { discardMedia, keepMedia, stageMedia } from './looseMedia';
+import { forgetLikenesses } from './matching/likenesses';
+import { queueRematch } from './matching/rematch';
+
+type Account = Schema['users'];
+
+/** With the user's weddings locked, so that matching which is under way stores nothing for the old selfie. */
+async function replaceSelfie(
+  transaction: Transaction,
+  account: Account,
+  selfie: Pick<Account, 'selfieId' | 'faceEmbedding'>,
+) {
+  const { db } = transaction;
+  const changes = await lockWeddingsOf(transaction, account.id);
+  await db.updateTable('users').set(selfie).where('id', '=', account.id).execute();
+  if (account.selfieId) await discardMedia(db, [account.selfieId]);
+  for (const change of changes) {
+    await forgetLikenesses(change, account.id);
+    await queueRematch(change, account.id);
+  }
+  return toUser({ ...account, ...selfie });
+}
+
+export async function saveSelfie({ database, media, faceFinder }: Darkroom, userId: string, path: string) {
+  const { picture, descriptor } = await faceFinder.run('readSelfie', path);
+  const selfieId = newId();
+  await stageMedia(database, media, selfieId, { picture });
+  return changeAccount(database, userId, async (transaction, account) => {
+    await keepMedia(transaction.db, selfieId);
+    return replaceSelfie(transaction, account, { selfieId, faceEmbedding: embeddingBytes(descriptor) });
+  });
+}
+
+export const deleteSelfie = (database: Database, userId: string) =>
+  changeAccount(database, userId, (transaction, account) =>
+    replaceSelfie(transaction, account, { selfieId: null, faceEmbedding: null }),
+  );
+
+/** A selfie is shown to its owner alone. */
+export const checkSelfieOwner = async ({ read }: Database, userId: string, selfieId: string) =>
+  found(
+    await read
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('selfieId', '=', selfieId)
+      .executeTakeFirst(),
+  );

@@ -1,0 +1,18 @@
+import sharp from 'sharp';
+import { Refusal } from '../../platform/refusal';
+import type { Order, Report } from '../messages';
+import { jobs } from './jobs';
+
+// No picture is read twice, and the server needs the other cores.
+sharp.cache(false);
+sharp.concurrency(1);
+
+async function carryOut({ job, path }: Order): Promise<Report> {
+  try {
+    return { result: await jobs[job](path) };
+  } catch (error) {
+    return error instanceof Refusal ? { refusal: error.body } : { fault: String(error) };
+  }
+}
+
+process.on('message', (order: Order) => void carryOut(order).then((report) => process.send?.(report)));

@@ -1,0 +1,37 @@
+import { expect } from 'vitest';
+import { blankPicture, form } from './pictures';
+import { must, type Person } from './world';
+
+export const upload = async (person: Person, path: string, file?: Uint8Array, fields = {}) =>
+  must(person.post(`${path}/photos`, form(file ?? (await blankPicture()), fields)));
+
+export const saveSelfie = async (person: Person, file: Uint8Array | Promise<Uint8Array>) =>
+  must(person.post('/me/selfie', form(await file)));
+
+export const reaches = (person: Person, photo: { id: string }, state = 'done') =>
+  expect
+    .poll(async () => (await must(person.get(`/photos/${photo.id}`))).matchState, {
+      timeout: 90_000,
+      interval: 50,
+    })
+    .toBe(state);
+
+export async function uploadAndMatch(person: Person, path: string, file?: Uint8Array) {
+  const photo = await upload(person, path, file);
+  await reaches(person, photo);
+  return photo;
+}
+
+/** The ids of every page. */
+export async function photoIds(person: Person, path: string, mine = false) {
+  const ids: string[] = [];
+  let cursor = '';
+  do {
+    const page = await must(person.get(`${path}/photos?mine=${mine}${cursor && `&cursor=${cursor}`}`));
+    ids.push(...page.items.map(({ id }: any) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return ids;
+}
+
+export const photosOf = (person: Person, path: string) => photoIds(person, path, true);
