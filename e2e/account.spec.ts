@@ -22,6 +22,7 @@ test('registering shows each error in place, takes a national number, and surviv
   await choose(page, 'Country', /^India/, 'india');
   await field(page, 'Mobile number').fill(`0${freshPhone().slice(3)}`);
   await button(page, 'Next').click();
+  await button(page, 'Skip').click();
   await expect(text(page, 'No weddings yet.')).toBeVisible();
   await page.reload();
   await expect(text(page, 'No weddings yet.')).toBeVisible();
@@ -49,5 +50,6 @@ test('an unreachable or slow server keeps the form and offers a retry', async ({
   await expect(button(page, 'Next')).toHaveAttribute('aria-busy', 'true');
   await expect(page.getByText('The server is taking too long to answer.')).toBeVisible({ timeout: 30_000 });
   await button(page, 'Try again').click();
+  await button(page, 'Skip').click();
   await expect(text(page, 'No weddings yet.')).toBeVisible();
 });

@@ -14,9 +14,17 @@ export interface Caller {
 
 let caller: Caller | undefined;
 
+const bearerOf = (sender: Caller | undefined) => sender && `Bearer ${sender.token}`;
+
 export function callAs(next: Caller | undefined) {
   caller = next;
 }
+
+/** For a picture, which the platform fetches by itself. */
+export const guardedAddressOf = (path: string) => ({
+  uri: serverAddress + path,
+  authorization: bearerOf(caller) ?? '',
+});
 
 function toFailure(error: unknown) {
   if (!isAxiosError(error)) return error;
@@ -32,10 +40,9 @@ export async function call<Answer = void>(config: AxiosRequestConfig): Promise<A
   // An answer that outlives its session must not touch the next one.
   const listener = () => (caller === sender ? sender : undefined);
   try {
-    const authorization = sender && `Bearer ${sender.token}`;
     const { data, headers } = await http.request<Answer>({
       ...config,
-      headers: { authorization, ...config.headers },
+      headers: { authorization: bearerOf(sender), ...config.headers },
     });
     if (String(headers['content-type']).startsWith('text/html')) throw new Unanswered('unreachable');
     listener()?.onAnswer();

@@ -7,6 +7,7 @@ import ArrowLeft from '@mdi/svg/svg/arrow-left.svg';
 import Broom from '@mdi/svg/svg/broom.svg';
 import Calendar from '@mdi/svg/svg/calendar.svg';
 import CalendarHeart from '@mdi/svg/svg/calendar-heart.svg';
+import Camera from '@mdi/svg/svg/camera.svg';
 import Cancel from '@mdi/svg/svg/cancel.svg';
 import Check from '@mdi/svg/svg/check.svg';
 import CheckCircle from '@mdi/svg/svg/check-circle.svg';
@@ -23,9 +24,14 @@ import ContentCopy from '@mdi/svg/svg/content-copy.svg';
 import DeleteOutline from '@mdi/svg/svg/delete-outline.svg';
 import Directions from '@mdi/svg/svg/directions.svg';
 import Download from '@mdi/svg/svg/download.svg';
+import Eye from '@mdi/svg/svg/eye.svg';
+import EyeOff from '@mdi/svg/svg/eye-off.svg';
 import FilterVariant from '@mdi/svg/svg/filter-variant.svg';
 import Heart from '@mdi/svg/svg/heart.svg';
 import History from '@mdi/svg/svg/history.svg';
+import ImageMultiple from '@mdi/svg/svg/image-multiple.svg';
+import ImageOutline from '@mdi/svg/svg/image-outline.svg';
+import ImagePlus from '@mdi/svg/svg/image-plus.svg';
 import KeyboardOutline from '@mdi/svg/svg/keyboard-outline.svg';
 import Leaf from '@mdi/svg/svg/leaf.svg';
 import Logout from '@mdi/svg/svg/logout.svg';
@@ -57,6 +63,7 @@ export const icons = {
   broom: Broom,
   calendar: Calendar,
   'calendar-heart': CalendarHeart,
+  camera: Camera,
   cancel: Cancel,
   check: Check,
   'check-circle': CheckCircle,
@@ -73,9 +80,14 @@ export const icons = {
   'delete-outline': DeleteOutline,
   directions: Directions,
   download: Download,
+  eye: Eye,
+  'eye-off': EyeOff,
   'filter-variant': FilterVariant,
   heart: Heart,
   history: History,
+  'image-multiple': ImageMultiple,
+  'image-outline': ImageOutline,
+  'image-plus': ImagePlus,
   'keyboard-outline': KeyboardOutline,
   leaf: Leaf,
   logout: Logout,

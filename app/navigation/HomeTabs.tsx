@@ -9,6 +9,7 @@ import { t } from '../i18n';
 import { Dining } from '../screens/Dining';
 import { Events } from '../screens/Events';
 import { Manage } from '../screens/Manage';
+import { Photos } from '../screens/Photos';
 import { Profile } from '../screens/Profile';
 import { eventsRead } from '../stores/events';
 import { dishesRead } from '../stores/menus';
@@ -63,6 +64,7 @@ export function HomeTabs() {
       }}
     >
       <Tabs.Screen name="Events" component={Events} options={tab(t('tabs.events'), 'calendar-heart')} />
+      <Tabs.Screen name="Photos" component={Photos} options={tab(t('tabs.photos'), 'image-multiple')} />
       <Tabs.Screen
         name="Dining"
         component={Dining}

@@ -1,8 +1,6 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { Wedding } from '@wedding/contract';
-import { lazy, Suspense } from 'react';
 import { layout } from '../assets/styles/layout';
-import { Pending } from '../components/Pending';
 import { RoundButton } from '../components/RoundButton';
 import { t } from '../i18n';
 import { CreateWedding } from '../screens/CreateWedding';
@@ -13,21 +11,26 @@ import { EventSetup } from '../screens/manage/EventSetup';
 import { Members } from '../screens/manage/Members';
 import { MenuSetup } from '../screens/manage/MenuSetup';
 import { Tables } from '../screens/manage/Tables';
+import { PhotoGrid } from '../screens/photos/PhotoGrid';
 import { Profile } from '../screens/Profile';
 import { Register } from '../screens/Register';
 import { SignIn } from '../screens/SignIn';
 import { Weddings } from '../screens/Weddings';
 import { Welcome } from '../screens/Welcome';
-import { openWedding } from '../stores/session';
+import { openWedding, useSession } from '../stores/session';
 import { Header } from './Header';
 import { HomeTabs } from './HomeTabs';
+import { lazyScreen } from './lazyScreen';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-// Only managers need the date pickers, so guests never download them.
-const EventForm = lazy(() => import('../screens/manage/EventForm'));
+// The camera, the zoom gestures and the date pickers stay out of a browser's first load.
+const Selfie = lazyScreen(() => import('../screens/Selfie'));
+const PhotoViewer = lazyScreen(() => import('../screens/photos/PhotoViewer'));
+const EventForm = lazyScreen(() => import('../screens/manage/EventForm'));
 const AddEvent = () => <EventForm />;
+const ManagePhotos = () => <PhotoGrid />;
 const eventScreens = {
   detail: forEvent(EventDetail),
   menu: forEvent(MenuSetup),
@@ -56,6 +59,10 @@ const signedOut = (
   </>
 );
 
+const selfieScreen = (name: 'FirstSelfie' | 'Selfie') => (
+  <Stack.Screen name={name} component={Selfie} options={{ title: t('selfie.title') }} />
+);
+
 const choosing = (
   <>
     <Stack.Screen
@@ -75,12 +82,14 @@ const choosing = (
     <Stack.Screen name="JoinWedding" component={JoinWedding} options={{ title: t('weddings.join') }} />
     <Stack.Screen name="CreateWedding" component={CreateWedding} options={{ title: t('weddings.create') }} />
     <Stack.Screen name="Account" component={Profile} options={{ title: t('tabs.profile') }} />
+    {selfieScreen('Selfie')}
   </>
 );
 
 const managing = (
   <>
     <Stack.Screen name="Members" component={Members} options={{ title: t('manage.members') }} />
+    <Stack.Screen name="ManagePhotos" component={ManagePhotos} options={{ title: t('tabs.photos') }} />
     <Stack.Screen name="AddEvent" component={AddEvent} options={{ title: t('manage.addEvent') }} />
     <Stack.Screen name="EventSetup" component={eventScreens.setup} options={{ title: t('manage.event') }} />
     <Stack.Screen name="EditEvent" component={eventScreens.edit} options={{ title: t('manage.details') }} />
@@ -97,16 +106,19 @@ const inWedding = ({ title, role }: Wedding) => (
   <>
     <Stack.Screen name="Home" component={HomeTabs} options={{ title, headerRight: switchWedding }} />
     <Stack.Screen name="EventDetail" component={eventScreens.detail} options={{ title: t('manage.event') }} />
+    <Stack.Screen name="Photo" component={PhotoViewer} options={{ title: t('photos.one') }} />
+    {selfieScreen('Selfie')}
     {role === 'manager' ? managing : null}
   </>
 );
 
 /** A screen exists only while the user may see it, so losing a role closes what it had opened. */
-export const Screens = ({ signedIn, wedding }: { signedIn: boolean; wedding?: Wedding }) => (
-  <Stack.Navigator
-    screenOptions={screenOptions}
-    screenLayout={({ children }) => <Suspense fallback={<Pending />}>{children}</Suspense>}
-  >
-    {wedding ? inWedding(wedding) : signedIn ? choosing : signedOut}
-  </Stack.Navigator>
-);
+export function Screens({ signedIn, wedding }: { signedIn: boolean; wedding?: Wedding }) {
+  const offersSelfie = useSession((session) => session.offersSelfie);
+  const beforeWedding = offersSelfie ? selfieScreen('FirstSelfie') : choosing;
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {wedding ? inWedding(wedding) : signedIn ? beforeWedding : signedOut}
+    </Stack.Navigator>
+  );
+}

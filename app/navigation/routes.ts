@@ -1,22 +1,26 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-export type TabRoutes = Record<'Events' | 'Dining' | 'Manage' | 'Profile', undefined>;
+export type TabRoutes = Record<'Events' | 'Photos' | 'Dining' | 'Manage' | 'Profile', undefined>;
 
 type PlainRoute =
   | 'Welcome'
   | 'SignIn'
   | 'Register'
+  | 'FirstSelfie'
+  | 'Selfie'
   | 'Weddings'
   | 'JoinWedding'
   | 'CreateWedding'
   | 'Account'
   | 'Members'
+  | 'ManagePhotos'
   | 'AddEvent';
 type EventRoute = 'EventDetail' | 'EventSetup' | 'EditEvent' | 'MenuSetup' | 'Tables';
 
 export type StackRoutes = Record<PlainRoute, undefined> &
   Record<EventRoute, { eventId: string }> &
+  Record<'Photo', { photoId: string }> &
   Record<'Home', NavigatorScreenParams<TabRoutes> | undefined>;
 
 export type ScreenProps<Route extends keyof StackRoutes> = StackScreenProps<StackRoutes, Route>;
@@ -39,12 +43,24 @@ export const linkingFrom = (initialRouteName: keyof StackRoutes): LinkingOptions
       Welcome: 'welcome',
       SignIn: 'sign-in',
       Register: 'register',
+      FirstSelfie: 'register/selfie',
+      Selfie: 'selfie',
       Weddings: 'weddings',
       JoinWedding: 'join',
       CreateWedding: 'create',
       Account: 'account',
-      Home: { screens: { Events: 'events', Dining: 'dining', Manage: 'manage', Profile: 'profile' } },
+      Home: {
+        screens: {
+          Events: 'events',
+          Photos: 'photos',
+          Dining: 'dining',
+          Manage: 'manage',
+          Profile: 'profile',
+        },
+      },
       EventDetail: 'events/:eventId',
+      Photo: 'photos/:photoId',
+      ManagePhotos: 'manage/photos',
       Members: 'manage/members',
       AddEvent: 'manage/new-event',
       EventSetup: 'manage/events/:eventId',

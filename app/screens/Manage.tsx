@@ -25,6 +25,7 @@ export function Manage() {
         <View style={layout.stack}>
           <JoinCodePanel />
           <ChevronRow label={t('manage.members')} onPress={() => navigation.navigate('Members')} />
+          <ChevronRow label={t('tabs.photos')} onPress={() => navigation.navigate('ManagePhotos')} />
           <SectionTitle>{t('tabs.events')}</SectionTitle>
         </View>
       }

@@ -3,11 +3,9 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, space } from '../assets/styles/layout';
-import { useAppTheme } from '../assets/styles/theme';
 import { AppButton } from '../components/AppButton';
 import { ChevronRow } from '../components/ChevronRow';
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { Icon } from '../components/Icon';
 import { Muted } from '../components/Muted';
 import { Page } from '../components/Page';
 import { useDialog } from '../hooks/useDialog';
@@ -18,9 +16,9 @@ import { useRead } from '../stores/reads';
 import { deleteAccount, openWedding, signOut, userRead } from '../stores/session';
 import { leaveWedding, OpenWedding } from '../stores/weddings';
 import { NamesDialog } from './profile/NamesDialog';
+import { Portrait, SelfieRows } from './profile/OwnSelfie';
 
 export function Profile() {
-  const { colors } = useAppTheme();
   const user = useRead(userRead()).data;
   const wedding = useContext(OpenWedding);
   const canWrite = useOnline() && user !== undefined;
@@ -29,9 +27,7 @@ export function Profile() {
   return (
     <Page>
       <View style={[layout.centred, styles.person]}>
-        <View style={[layout.centred, styles.portrait, { backgroundColor: colors.primaryContainer }]}>
-          <Icon name="account" size={72} color={colors.primary} />
-        </View>
+        <Portrait selfieUrl={user?.selfieUrl ?? null} />
         <Text variant="headlineSmall" style={layout.centredText}>
           {user && fullName(user)}
         </Text>
@@ -42,6 +38,7 @@ export function Profile() {
         disabled={!canWrite}
         onPress={() => open({ kind: 'names' })}
       />
+      {user ? <SelfieRows selfieUrl={user.selfieUrl} /> : null}
       {wedding ? (
         <>
           <ChevronRow label={t('weddings.switch')} onPress={() => openWedding(undefined)} />
@@ -86,5 +83,4 @@ export function Profile() {
 
 const styles = StyleSheet.create({
   person: { gap: space.xs, paddingBottom: space.m },
-  portrait: { width: 120, height: 120, borderRadius: 60, marginBottom: space.s },
 });

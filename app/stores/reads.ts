@@ -26,7 +26,9 @@ export function refreshWatched(topic?: Topic) {
   }
 }
 
-const refresherOf = memoize((topic: Topic) => throttle(() => refreshWatched(topic), 100));
+// Each photo signals several times, a hall full of guests uploads at once, and nobody waits at a door for it.
+const pauseMsOf = (topic: Topic) => (topic === 'photos' ? 1000 : 100);
+const refresherOf = memoize((topic: Topic) => throttle(() => refreshWatched(topic), pauseMsOf(topic)));
 
 /** The first signal acts at once; a burst of them stays under the server's rate limit. */
 export const outdate = (topic: Topic) => refresherOf(topic)();
@@ -50,8 +52,8 @@ export interface ReadState<Data> {
   refresh(): Promise<void>;
 }
 
-export function useRead<Data>(read: Read<Data>): ReadState<Data> {
-  useKeepFresh(read);
+export function useRead<Data>(read: Read<Data>, keepFresh = true): ReadState<Data> {
+  useKeepFresh(keepFresh ? read : undefined);
   const data = useCache((entries) => (entries[read.source.key] as Entry<Data> | undefined)?.data);
   const error = useStore(read.failure, (failure) => failure.error);
   return { data, error, refresh: () => read.refresh() };

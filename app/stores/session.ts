@@ -11,6 +11,7 @@ import { checkConnection, markOnline } from './connection';
 import { goLive } from './live';
 import { openInbox } from './notices';
 import { closeReads, readOf } from './reads';
+import { discardUploads, openUploads } from './uploads';
 
 interface SessionState {
   userId?: string;
@@ -18,6 +19,8 @@ interface SessionState {
   weddingId?: string;
   /** Opens on Manage, where its join code is. */
   createdWeddingId?: string;
+  /** Set from registering until a selfie is saved or skipped. */
+  offersSelfie?: boolean;
 }
 
 export const useSession = create<SessionState>(() => ({}));
@@ -34,7 +37,7 @@ async function end() {
   closeReads();
   useSession.setState({}, true);
   closeCache();
-  await Promise.all([deleteSecret(secretName), clearUserStorage()]);
+  await Promise.all([deleteSecret(secretName), discardUploads(), clearUserStorage()]);
 }
 
 function onSignedOut() {
@@ -51,7 +54,8 @@ async function resume(token: string, userId: string, isNewAccount = false) {
   ]);
   callAs({ token, onAnswer: markOnline, onSilence: checkConnection, onSignedOut });
   stopLive = goLive(token, inbox);
-  useSession.setState({ userId, weddingId: weddingId ?? undefined });
+  void openUploads(userId);
+  useSession.setState({ userId, weddingId: weddingId ?? undefined, offersSelfie: isNewAccount });
 }
 
 async function begin({ token, user }: Session, isNewAccount: boolean) {
@@ -86,6 +90,8 @@ export async function rename(names: Partial<Names>) {
   const saved = await api.rename(names);
   userRead().edit(() => saved);
 }
+
+export const endSelfieOffer = () => useSession.setState({ offersSelfie: false });
 
 export function openWedding(weddingId: string | undefined, justCreated = false) {
   const { userId } = useSession.getState();

@@ -23,7 +23,7 @@ export const photoQuery = pageQuery.extend({
   mine: z.stringbool({ error: 'Mine must be true or false.' }).optional(),
 });
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }

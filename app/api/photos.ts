@@ -1,0 +1,19 @@
+import type { Page, Photo, User } from '@wedding/contract';
+import type { PictureFile } from '../device/pictureFiles';
+import { call, get, patch, remove } from './client';
+import { uploadPicture, type UploadOptions } from './upload';
+
+export const fetchPhotos = (weddingId: string, mine: boolean, cursor?: string) =>
+  get<Page<Photo>>(`/weddings/${weddingId}/photos`, { mine: mine || undefined, cursor });
+export const fetchPhoto = (id: string) => get<Photo>(`/photos/${id}`);
+export const setHidden = (id: string, hidden: boolean) => patch<Photo>(`/photos/${id}`, { hidden });
+export const deletePhoto = (id: string) => remove(`/photos/${id}`);
+
+export const fetchPictureBytes = (url: string) =>
+  call<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: 120_000 });
+
+export const uploadPhoto = (weddingId: string, file: PictureFile, options: UploadOptions) =>
+  uploadPicture<Photo>(`/weddings/${weddingId}/photos`, file, options);
+
+export const uploadSelfie = (file: PictureFile) => uploadPicture<User>('/me/selfie', file);
+export const deleteSelfie = () => remove('/me/selfie');

@@ -1,0 +1,36 @@
+import debounce from 'lodash/debounce';
+import { formPartOf, type PictureFile } from '../device/pictureFiles';
+import { call } from './client';
+
+/** A slow upload may take as long as it needs. Only one that has stopped moving is given up. */
+const stalledMs = 60_000;
+
+export interface UploadOptions {
+  takenAt?: string;
+  onProgress?(share: number): void;
+  /** Aborting it cancels the upload. */
+  controller?: AbortController;
+}
+
+export async function uploadPicture<Answer>(url: string, file: PictureFile, options: UploadOptions = {}) {
+  const { takenAt, onProgress, controller = new AbortController() } = options;
+  const form = new FormData();
+  if (takenAt) form.append('takenAt', takenAt);
+  form.append('file', formPartOf(file));
+
+  const abortOnceStalled = debounce(() => controller.abort(), stalledMs);
+  abortOnceStalled();
+  return call<Answer>({
+    method: 'POST',
+    url,
+    data: form,
+    // On a phone axios would otherwise call it URL-encoded, which Android refuses to send.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 0,
+    signal: controller.signal,
+    onUploadProgress({ progress = 0 }) {
+      abortOnceStalled();
+      onProgress?.(progress);
+    },
+  }).finally(abortOnceStalled.cancel);
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../assets/styles/layout';
+import { useAppTheme } from '../../assets/styles/theme';
+
+/** Has a size of its own, without which a browser's camera preview collapses. */
+export function SelfieFrame({ children }: { children: ReactNode }) {
+  const { colors } = useAppTheme();
+  return <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  frame: { width: 240, height: 300, alignSelf: 'center', borderRadius: radius.surface, overflow: 'hidden' },
+});

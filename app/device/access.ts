@@ -1,0 +1,5 @@
+import * as Linking from 'expo-linking';
+
+export const hasLiveCamera: boolean = true;
+
+export const openSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();

@@ -1,0 +1,12 @@
+import { clear, del, get, set } from 'idb-keyval';
+
+// As bytes: a stored File only points at the original, and Safari's private windows store no Blob.
+export const keepUploadFile = async (id: string, file: Blob) => set(id, await file.arrayBuffer());
+
+export async function readUploadFile(id: string) {
+  const bytes = await get<ArrayBuffer>(id);
+  return bytes && new Blob([bytes], { type: 'image/jpeg' });
+}
+
+export const deleteUploadFile = (id: string) => del(id);
+export const clearUploadFiles = () => clear();

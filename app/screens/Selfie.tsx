@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import SelfiePhone from '../assets/images/selfie-phone.svg';
+import { layout } from '../assets/styles/layout';
+import { useAppTheme } from '../assets/styles/theme';
+import { AppButton } from '../components/AppButton';
+import { Muted } from '../components/Muted';
+import { Page } from '../components/Page';
+import { Pending } from '../components/Pending';
+import { AccessDenied } from '../components/photos/AccessDenied';
+import { SelfieCamera } from '../components/photos/SelfieCamera';
+import { SelfieFrame } from '../components/photos/SelfieFrame';
+import { Problem } from '../components/Problem';
+import { hasLiveCamera } from '../device/access';
+import { toast } from '../device/toast';
+import { useSelfieSteps } from '../hooks/useSelfieSteps';
+import { t } from '../i18n';
+import { endSelfieOffer, useSession } from '../stores/session';
+import { SelfieReview } from './photos/SelfieReview';
+
+export default function Selfie() {
+  const navigation = useNavigation();
+  const { colors } = useAppTheme();
+  const justRegistered = useSession((session) => session.offersSelfie);
+  const { step, error, openCamera, openGallery, onTaken, onUnavailable } = useSelfieSteps();
+
+  function onSaved() {
+    toast(t('selfie.saved'));
+    if (justRegistered) endSelfieOffer();
+    else if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const beginning = step.name === 'start';
+  const busy = step.name === 'checking';
+  return (
+    <Page>
+      {beginning ? (
+        <View style={[layout.centred, layout.grow]}>
+          <SelfiePhone width={200} height={150} color={colors.grey} aria-hidden />
+        </View>
+      ) : null}
+      <Text variant="titleMedium" role="heading" aria-level={2} style={layout.centredText}>
+        {t('selfie.invitation')}
+      </Text>
+      <Muted style={layout.centredText}>{t('selfie.purpose')}</Muted>
+      {beginning ? <View style={layout.grow} /> : null}
+
+      {step.name === 'camera' ? <SelfieCamera {...{ onTaken, onUnavailable }} /> : null}
+      {busy ? (
+        <SelfieFrame>
+          <Pending />
+        </SelfieFrame>
+      ) : null}
+      {step.name === 'review' ? (
+        <SelfieReview candidate={step.candidate} previewUri={step.preview.uri} onSaved={onSaved} />
+      ) : null}
+      {beginning && step.denied ? <AccessDenied to={step.denied} /> : null}
+      <Problem error={error} />
+
+      {hasLiveCamera ? null : <Muted style={layout.centredText}>{t('selfie.noCamera')}</Muted>}
+      {hasLiveCamera && step.name !== 'camera' ? (
+        <AppButton
+          look={beginning ? 'yes' : 'tonal'}
+          icon="camera"
+          label={t(beginning ? 'selfie.openCamera' : 'selfie.retake')}
+          disabled={busy}
+          onPress={openCamera}
+        />
+      ) : null}
+      <AppButton
+        look={beginning && !hasLiveCamera ? 'yes' : 'tonal'}
+        icon="image-multiple"
+        label={t('pictures.from.gallery')}
+        disabled={busy}
+        onPress={openGallery}
+      />
+      {justRegistered ? <AppButton look="plain" label={t('selfie.skip')} onPress={endSelfieOffer} /> : null}
+    </Page>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Picked } from '../device/picker';
+import { firstBytes } from '../device/pictureFiles';
+import { problemWith, signatureBytes } from '../rules/pictures';
+
+export { guardedAddressOf } from '../api/client';
+
+export const inspect = async ({ file, pixels }: Pick<Picked, 'file' | 'pixels'>) =>
+  problemWith({ bytes: file.size, pixels, start: await firstBytes(file, signatureBytes) });

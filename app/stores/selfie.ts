@@ -1,0 +1,43 @@
+import { selfieFault, type SelfieFault } from '@wedding/contract';
+import { Refused } from '../api/failure';
+import * as api from '../api/photos';
+import { detectFaces } from '../device/faceDetector';
+import type { Picked } from '../device/picker';
+import { toJpeg, type PictureFile } from '../device/pictureFiles';
+import { inspect } from './pictures';
+import { userRead } from './session';
+
+export interface Candidate {
+  file: PictureFile;
+  /** What is wrong with the file. */
+  problem?: string;
+  /** What is wrong with the faces in it. */
+  fault?: SelfieFault;
+}
+
+/** What the device cannot decode or has no detector for passes here, and is left to the server. */
+export async function checkSelfie(picked: Pick<Picked, 'file' | 'pixels'>): Promise<Candidate> {
+  const problem = await inspect(picked);
+  const jpeg = problem ? undefined : await toJpeg(picked.file).catch(() => undefined);
+  if (!jpeg) return { file: picked.file, problem };
+  const faces = await detectFaces(jpeg).catch(() => undefined);
+  return { file: jpeg.file, fault: faces && selfieFault(faces, jpeg) };
+}
+
+/** Resolves to the fault, if the server finds one. */
+export async function saveSelfie(file: PictureFile): Promise<SelfieFault | undefined> {
+  try {
+    const user = await api.uploadSelfie(file);
+    userRead().edit(() => user);
+    return undefined;
+  } catch (error) {
+    const code = error instanceof Refused && error.body.code;
+    if (code === 'not_one_face' || code === 'too_far') return code;
+    throw error;
+  }
+}
+
+export async function deleteSelfie() {
+  await api.deleteSelfie();
+  userRead().edit((user) => ({ ...user, selfieUrl: null }));
+}
