@@ -18,6 +18,23 @@ import { useSession } from '../../stores/session';
 import { useWedding } from '../../stores/weddings';
 import { ServerImage } from './ServerImage';
 
+/** The thumbnail is already here, and stands in until the full picture has come. */
+function Picture({ photo }: { photo: Photo }) {
+  const [loaded, setLoaded] = useState(false);
+  return (
+    <ZoomFrame>
+      {loaded ? null : <ServerImage path={photo.thumbnailUrl} resizeMode="contain" aria-hidden />}
+      <ServerImage
+        path={photo.mediaUrl}
+        resizeMode="contain"
+        accessible
+        aria-label={t('photos.shared')}
+        onLoad={() => setLoaded(true)}
+      />
+    </ZoomFrame>
+  );
+}
+
 function Actions({ photo, onDelete }: { photo: Photo; onDelete(): void }) {
   const isManager = useWedding().role === 'manager';
   const isUploader = useSession(({ userId }) => userId === photo.uploaderId);
@@ -60,11 +77,7 @@ export default function PhotoViewer({ route, navigation }: ScreenProps<'Photo'>)
 
   return (
     <View style={[layout.fill, { paddingBottom: bottom }]}>
-      <ZoomFrame>
-        {/* The thumbnail is already here, and stands in until the full picture has come. */}
-        <ServerImage path={photo.thumbnailUrl} resizeMode="contain" aria-hidden />
-        <ServerImage path={photo.mediaUrl} resizeMode="contain" accessible aria-label={t('photos.shared')} />
-      </ZoomFrame>
+      <Picture photo={photo} />
       <View style={[layout.column, { gap: space.s }]}>
         <Muted small role="status" style={layout.centredText}>
           {photo.hidden ? t('photos.hiddenDetail') : t(`photos.matching.${photo.matchState}`)}

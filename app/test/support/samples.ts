@@ -1,4 +1,4 @@
-import type { DiningTable, Notice, Reservation, Wedding, WeddingEvent } from '@wedding/contract';
+import type { DiningTable, Notice, Photo, Reservation, User, Wedding, WeddingEvent } from '@wedding/contract';
 
 export const wedding: Wedding = { id: 'w', title: 'Maya & Tom', timezone: 'Asia/Kolkata', role: 'guest' };
 
@@ -65,4 +65,29 @@ export const notice = (id: string): Notice => ({
   text: `Notice ${id}`,
   reservationId: 'r',
   createdAt: '',
+});
+
+export const user: User = {
+  id: 'me',
+  phone: '+919812345678',
+  firstName: 'Gita',
+  lastName: 'Rao',
+  selfieUrl: null,
+  createdAt: '',
+};
+
+/** A higher number is a newer photo. */
+export const photo = (number: number, changes: Partial<Photo> = {}): Photo => ({
+  id: String(number).padStart(5, '0'),
+  weddingId: 'w',
+  uploaderId: 'gita',
+  mediaUrl: `/photos/${number}/picture`,
+  thumbnailUrl: `/photos/${number}/thumbnail`,
+  width: 2048,
+  height: 1536,
+  takenAt: null,
+  matchState: 'done',
+  hidden: false,
+  createdAt: '',
+  ...changes,
 });

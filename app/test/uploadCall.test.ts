@@ -1,0 +1,21 @@
+import * as client from '../api/client';
+import { uploadPicture } from '../api/upload';
+import { fileAt } from '../device/pictureFiles';
+
+jest.mock('../api/client');
+
+test('an upload has no time limit while it moves, and is given up once it stalls', async () => {
+  jest.useFakeTimers();
+  const call = jest.mocked(client.call).mockReturnValue(new Promise(() => undefined));
+  void uploadPicture('/me/selfie', await fileAt('file:///mock/cache/selfie.jpg'));
+  const { timeout, signal, onUploadProgress } = call.mock.calls[0]![0];
+  expect(timeout).toBe(0);
+
+  for (const progress of [0.2, 0.4, 0.6]) {
+    jest.advanceTimersByTime(50_000);
+    onUploadProgress!({ progress } as any);
+  }
+  expect(signal?.aborted).toBe(false);
+  jest.advanceTimersByTime(61_000);
+  expect(signal?.aborted).toBe(true);
+});
