@@ -2,8 +2,8 @@ import manifest from '@vladmandic/face-api/model/tiny_face_detector_model-weight
 import weightsAddress from '@vladmandic/face-api/model/tiny_face_detector_model.bin';
 import type { Size } from '@wedding/contract';
 
-// Larger inputs miss close-ups.
-const inputSize = 160;
+// The small input finds close-ups, which the large one misses. The large one finds who should move closer.
+const inputSizes = [160, 416];
 
 async function loadDetector() {
   const faceApi = await import('@vladmandic/face-api');
@@ -21,6 +21,10 @@ async function loadDetector() {
 
 export async function detectFaces({ file }: { file: Blob }): Promise<Size[]> {
   const { bufferToImage, detectAllFaces, TinyFaceDetectorOptions } = await loadDetector();
-  const faces = await detectAllFaces(await bufferToImage(file), new TinyFaceDetectorOptions({ inputSize }));
-  return faces.map(({ box }) => box);
+  const image = await bufferToImage(file);
+  for (const inputSize of inputSizes) {
+    const faces = await detectAllFaces(image, new TinyFaceDetectorOptions({ inputSize }));
+    if (faces.length > 0) return faces.map(({ box }) => box);
+  }
+  return [];
 }

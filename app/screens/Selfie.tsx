@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import SelfiePhone from '../assets/images/selfie-phone.svg';
 import { layout } from '../assets/styles/layout';
@@ -36,7 +36,7 @@ export default function Selfie() {
   return (
     <Page>
       {beginning ? (
-        <View style={[layout.centred, layout.grow]}>
+        <View style={[layout.grow, styles.stage]}>
           <SelfiePhone width={200} height={150} color={colors.grey} aria-hidden />
         </View>
       ) : null}
@@ -79,3 +79,5 @@ export default function Selfie() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ stage: { alignItems: 'center', justifyContent: 'flex-end' } });

@@ -36,7 +36,7 @@ export function PhotoTile({ name, states, progress, onPress, children }: Props) 
       </View>
     </>
   );
-  const frame = [styles.tile, layout.centred, { backgroundColor: colors.surfaceVariant }];
+  const frame = [styles.tile, layout.centred, { backgroundColor: colors.elevation.level1 }];
   const label = [name, ...states].join(', ');
 
   return (

@@ -6,7 +6,7 @@ import { useAppTheme } from '../../assets/styles/theme';
 /** Has a size of its own, without which a browser's camera preview collapses. */
 export function SelfieFrame({ children }: { children: ReactNode }) {
   const { colors } = useAppTheme();
-  return <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>{children}</View>;
+  return <View style={[styles.frame, { backgroundColor: colors.elevation.level1 }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
