@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import sharp from 'sharp';
+
+const sample = (number: number) =>
+  readFileSync(createRequire(import.meta.url).resolve(`@vladmandic/face-api/demo/sample${number}.jpg`));
+
+/** A webcam's frame, cut from one of face-api's sample pictures around a point. */
+const frameOf = (number: number, x: number, y: number, width: number) =>
+  sharp(sample(number))
+    .extract({ left: x - width / 2, top: y - (width * 3) / 8, width, height: (width * 3) / 4 })
+    .resize(640, 480)
+    .jpeg({ quality: 92 })
+    .toBuffer();
+
+export const groupPhoto = sample(3);
+export const selfies = {
+  inGroupPhoto: await frameOf(3, 1185, 345, 400),
+  stranger: await frameOf(6, 775, 465, 360),
+  twoFaces: await frameOf(6, 1440, 430, 640),
+  farAway: await frameOf(3, 500, 480, 1000),
+};
+
+export const plain = (background: string, width = 300, height = 200) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+export const named = (name: string, buffer: Buffer, mimeType = 'image/jpeg') => ({ name, buffer, mimeType });
+
+/** Pictures that all differ, because the server takes the same bytes for the same photo. */
+export const assorted = (count: number) =>
+  Promise.all(
+    Array.from({ length: count }, async (_, index) =>
+      named(
+        `${index + 1}.jpg`,
+        await plain('teal', 300 + index)
+          .jpeg()
+          .toBuffer(),
+      ),
+    ),
+  );
