@@ -17,6 +17,6 @@ test('a port that is taken is reported in a sentence', async () => {
   const storage = await freshStorage();
   const { port } = new URL((await start(storage)).origin);
   await expect(start({ ...storage, PORT: port, LOG_LEVEL: 'error' })).rejects.toThrow(
-    /listened:\nCannot listen.*EADDRINUSE.*\n$/,
+    /listened:\nCannot listen on 127.0.0.1:\d+: another program is using that port.*\n$/,
   );
 });

@@ -21,6 +21,11 @@ const sessionByHash = preparedRow((db, { tokenHash }: { tokenHash: string }) =>
 
 export const findSession = (db: Queries, token: string) => sessionByHash(db, { tokenHash: hashOf(token) });
 
+export async function liveTokenHashes(db: Queries, among: string[]) {
+  const rows = await db.selectFrom('sessions').select('tokenHash').where('tokenHash', 'in', among).execute();
+  return new Set(rows.map(({ tokenHash }) => tokenHash));
+}
+
 /** Ends one session, or all of the user's, and closes their live connections. */
 export async function endSessions({ db, announce }: Transaction, userId: string, tokenHash?: string) {
   const all = db.deleteFrom('sessions').where('userId', '=', userId);

@@ -1,6 +1,7 @@
 import { liveCloseCodes, type LiveSignal, type Notice } from '@wedding/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { WebSocket } from 'ws';
+import { liveTokenHashes } from '../accounts/sessions';
 import { chunks, rowsPerStatement, type Bulletin, type Database } from '../platform/database';
 import { memberIds } from '../weddings/access';
 import { readNotices } from './notices';
@@ -42,6 +43,19 @@ export class LiveHub {
 
   listenersOf(userId: string): Listener[] {
     return [...(this.listeners.get(userId) ?? [])];
+  }
+
+  /** On SQLite no bulletin comes from another process, such as the command that resets a password. */
+  async dropEndedSessions() {
+    const everyone = [...this.listeners.keys()].flatMap((userId) => this.listenersOf(userId));
+    for (const listeners of chunks(everyone, rowsPerStatement)) {
+      const alive = await liveTokenHashes(
+        this.database.read,
+        listeners.map(({ tokenHash }) => tokenHash),
+      );
+      for (const { socket, tokenHash } of listeners)
+        if (!alive.has(tokenHash)) socket.close(liveCloseCodes.signedOut);
+    }
   }
 
   /** A client catches up from stored notices when it connects, so closing is how a gap is mended. */

@@ -5,6 +5,8 @@ import { LiveHub } from './liveHub';
 import { admitSocket } from './liveSocket';
 import { listNotices } from './notices';
 
+const sessionSweepMs = 5000;
+
 export const noticeRoutes: Routes = async (api, { database }) => {
   await api.register(websocket, {
     options: { maxPayload: 1024 },
@@ -14,6 +16,9 @@ export const noticeRoutes: Routes = async (api, { database }) => {
     },
   });
   const hub = new LiveHub(database, api.log);
+  // If the database is away, the next round does the work.
+  const sweep = setInterval(() => hub.dropEndedSessions().catch(() => undefined), sessionSweepMs).unref();
+  api.addHook('onClose', async () => clearInterval(sweep));
 
   api.get(
     '/notices',

@@ -1,18 +1,31 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import type { Database } from './database';
-import { explainFailure } from './operatorError';
+import { explainFailure, OperatorError } from './operatorError';
 import { openPostgres } from './postgres';
 import type { Settings } from './settings';
 import { openSqlite } from './sqlite';
 
-async function open({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-  if (DATABASE_URL === ':memory:') return openSqlite(DATABASE_URL);
-  if (DATABASE_URL) return openPostgres(DATABASE_URL);
-  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  return openSqlite(join(DATA_DIR, 'wedding.sqlite'));
-}
+export const sqliteFileIn = (dataDir: string) => join(dataDir, 'wedding.sqlite');
 
 /** Opens the database that the settings name, migrated to this release. */
-export const openDatabase = (settings: Settings) =>
-  open(settings).catch(explainFailure('Cannot open the database'));
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+  if (DATABASE_URL === ':memory:') return openSqlite(DATABASE_URL);
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 })
+    .then(() => access(DATA_DIR, constants.W_OK))
+    .catch(explainFailure(`Cannot write to DATA_DIR (${resolve(DATA_DIR)})`));
+  const opening = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(sqliteFileIn(DATA_DIR));
+  return opening.catch(explainFailure('Cannot open the database'));
+}
+
+/** For commands that work on a server's data: run from the wrong folder, they must not start a new database. */
+export function requireStoredData(settings: Settings) {
+  const { DATABASE_URL, DATA_DIR } = settings;
+  if (DATABASE_URL === ':memory:')
+    throw new OperatorError('An in-memory database cannot be reached from outside.');
+  if (DATABASE_URL || existsSync(sqliteFileIn(DATA_DIR))) return settings;
+  throw new OperatorError(
+    `There is no database in ${resolve(DATA_DIR)}, so set DATA_DIR as the server has it.`,
+  );
+}

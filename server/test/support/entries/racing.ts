@@ -5,7 +5,7 @@ import type { CompiledQuery, KyselyPlugin } from 'kysely';
 import type { Database, Queries } from '../../../src/platform/database';
 import { openDatabase } from '../../../src/platform/openDatabase';
 import { readSettings } from '../../../src/platform/settings';
-import { serve } from '../../../src/serve';
+import { serve } from '../../../src/commands/serve';
 
 const pause: KyselyPlugin = {
   transformQuery: ({ node }) => node,
