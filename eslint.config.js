@@ -2,6 +2,31 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+/** Holds one direction of imports: `files` may not import anything that matches one of `patterns`. */
+const mayNotImport = (files, patterns, ignores = []) => ({
+  files,
+  ignores,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: patterns.map((regex) => ({
+          regex,
+          message: 'See the import directions in docs/architecture.md.',
+        })),
+      },
+    ],
+  },
+});
+const folders = (...names) => `^(\\.\\./)+(${names.join('|')})/`;
+
+const notInApp = [folders('server', 'contract'), '^node:'];
+const http = ['^axios$', '/api/(?!failure$)'];
+const screens = folders('screens', 'navigation');
+const drawing = [screens, folders('components', 'hooks')];
+const notInServer = ['^(\\.\\./)+app/', folders('contract'), '^react'];
+const routing = ['/http/', '[rR]outes$', '/commands/'];
+
 export default defineConfig(
   globalIgnores(['dist', 'data', 'test-results', 'app/.expo', 'app/android', 'app/ios']),
   expo,
@@ -23,4 +48,25 @@ export default defineConfig(
     files: ['**/test/**', 'e2e/**'],
     rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-non-null-assertion': 'off' },
   },
+
+  mayNotImport(['contract/src/**'], ['^(?!\\./|zod$|libphonenumber-js$)']),
+
+  mayNotImport(['app/{screens,navigation}/**'], [...notInApp, ...http]),
+  mayNotImport(['app/hooks/**'], [...notInApp, ...http, screens, folders('components')]),
+  mayNotImport(['app/components/**'], [...notInApp, ...http, screens, folders('stores')]),
+  mayNotImport(['app/stores/**'], [...notInApp, '^axios$', ...drawing]),
+  mayNotImport(['app/api/**'], [...notInApp, ...drawing, folders('stores')]),
+  mayNotImport(
+    ['app/{device,rules,i18n,assets}/**'],
+    [...notInApp, '^axios$', ...drawing, folders('stores', 'api')],
+  ),
+
+  mayNotImport(['server/src/**'], notInServer),
+  mayNotImport(
+    ['server/src/*/**'],
+    [...notInServer, ...routing],
+    ['server/src/{http,commands}/**', '**/*[rR]outes.ts'],
+  ),
+  mayNotImport(['server/src/**/queries.ts'], [...notInServer, '^\\.(?!\\./platform/)']),
+  mayNotImport(['server/src/platform/*'], [...notInServer, '^\\.\\./']),
 );
