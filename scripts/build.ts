@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { bundleServer } from '../server/bundle';
+import { licencesOf } from './licences';
 import { run } from './run';
 
 const notSource = /^(\.|node_modules$|test$|android$|ios$)/;
@@ -36,7 +37,18 @@ async function refresh(name: string, inputs: string[], make: (folder: string) =>
 await refresh('server', ['server'], bundleServer);
 
 await refresh('web', ['app'], (folder) => {
-  run(`npx expo export --platform web --output-dir ../${folder}`, 'app');
+  run(`npx expo export --platform web --source-maps external --output-dir ../${folder}`, 'app', {
+    WEB_BASE_PATH: '/app',
+  });
+
+  // The maps are made only to learn whose code the build holds.
+  const maps = filesUnder(folder).filter((path) => path.endsWith('.map'));
+  const sources = maps.flatMap(
+    (map) => (JSON.parse(readFileSync(map, 'utf8')) as { sources: string[] }).sources,
+  );
+  writeFileSync(join(folder, 'licences.txt'), licencesOf(sources));
+  for (const map of maps) rmSync(map);
+
   for (const file of filesUnder(folder).filter((path) => /\.(js|css|html|json|ico)$/.test(path))) {
     const bytes = readFileSync(file);
     // Both, because browsers accept Brotli only over HTTPS.
