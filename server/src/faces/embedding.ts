@@ -6,7 +6,9 @@ export interface Transform {
   mean: number[];
   /** Each row gives one number of the embedding. */
   whitening: number[][];
-  /** The cosine of two whitened descriptors from which they count as one person. */
+  /** Its product with a whitened descriptor says how much more than usual strangers resemble that face. */
+  crowding: number[];
+  /** The cosine from which two whitened descriptors of usual crowding count as one person. */
   threshold: number;
 }
 
@@ -21,16 +23,21 @@ export function unit(vector: number[]) {
   return vector.map((value) => value / length);
 }
 
-export function whiten(descriptor: ArrayLike<number>, { mean, whitening }: Omit<Transform, 'threshold'>) {
+export function whiten(
+  descriptor: ArrayLike<number>,
+  { mean, whitening }: Pick<Transform, 'mean' | 'whitening'>,
+) {
   const centred = mean.map((centre, index) => (descriptor[index] ?? 0) - centre);
   return unit(whitening.map((row) => dot(row, centred)));
 }
 
 /**
  * Most strangers' raw descriptors pass the matching cosine. Whitening sets people apart, and the added
- * constant moves the fitted threshold to that cosine. The result has length 1, so `dot` is the cosine.
+ * number moves this face's threshold to that cosine. The result has length 1, so `dot` is the cosine.
  */
 export function toEmbedding(descriptor: ArrayLike<number>, transform: Transform) {
-  const constant = Math.sqrt((matchingCosine - transform.threshold) / (1 - matchingCosine));
-  return Float32Array.from(unit([...whiten(descriptor, transform), constant]));
+  const whitened = whiten(descriptor, transform);
+  const threshold = Math.min(transform.threshold + dot(transform.crowding, whitened), matchingCosine);
+  const lift = Math.sqrt((matchingCosine - threshold) / (1 - matchingCosine));
+  return Float32Array.from(unit([...whitened, lift]));
 }

@@ -70,7 +70,11 @@ export class PictureWorker {
       this.endChild();
       throw new Error(`The picture worker failed: ${report.fault}`);
     } catch (error) {
-      throw ended.signal.aborted ? new Error('The picture worker ended during a job.') : error;
+      if (!ended.signal.aborted) throw error;
+      // A crash or a hang is put down to the file, or an app would send it again for ever.
+      if (child.signalCode && !this.closed)
+        throw new Refusal('broken_picture', { message: 'The server could not read this picture.' });
+      throw new Error('The picture worker ended during a job.');
     } finally {
       child.off('exit', abort);
       this.endChildIn(idleMs);

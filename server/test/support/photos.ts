@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import type { Database } from '../../src/platform/database';
 import { blankPicture, form } from './pictures';
 import { must, type Person } from './world';
 
@@ -15,6 +16,9 @@ export const reaches = (person: Person, photo: { id: string }, state = 'done') =
       interval: 50,
     })
     .toBe(state);
+
+export const rematched = ({ read }: Database) =>
+  expect.poll(() => read.selectFrom('rematches').select('id').execute()).toEqual([]);
 
 export async function uploadAndMatch(person: Person, path: string, file?: Uint8Array) {
   const photo = await upload(person, path, file);

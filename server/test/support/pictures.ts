@@ -34,7 +34,7 @@ export const selfies = {
   inSample6: () => closeUp(6, 1480, 220, 380),
   tooFar: async () =>
     sharp(await closeUp(3, 970, 170, 360))
-      .extend(200)
+      .extend(400)
       .toBuffer(),
 };
 
