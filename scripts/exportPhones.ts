@@ -1,4 +1,31 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { run } from './run';
 
 // Catches imports that only the web accepts. Hermes' compiler does not run on every processor, so no bytecode.
 run('npx expo export --platform ios --platform android --no-bytecode --output-dir ../dist/phones', 'app');
+
+// Runs the config plugins, and checks what a release build would allow. It needs no platform SDK.
+const generated = ['app/android', 'app/ios'];
+const wasGenerated = generated.some((folder) => existsSync(folder));
+run('npx expo prebuild --no-install', 'app');
+
+const manifest = readFileSync('app/android/app/src/main/AndroidManifest.xml', 'utf8');
+const asked = [...manifest.matchAll(/<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g)];
+assert.match(manifest, /android:usesCleartextTraffic="false"/);
+assert.deepEqual(asked.map(([, name]) => name?.split('.').at(-1)).sort(), [
+  'CAMERA',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+]);
+
+const infoPlist = readFileSync('app/ios/WeddingEventGuide/Info.plist', 'utf8');
+assert.doesNotMatch(infoPlist, /<key>NSAllows\w+<\/key>\s*<true/);
+assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+]);
+
+if (!wasGenerated) for (const folder of generated) rmSync(folder, { recursive: true });
