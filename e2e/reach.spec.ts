@@ -4,19 +4,13 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { installedBrowser } from '../scripts/browser';
+import { installedBrowser, venueArgs } from '../scripts/browser';
 import { freePort } from '../server/test/support/cluster';
 import { must, openWedding } from '../server/test/support/world';
 import { expect, startServer, test } from './support/fixtures';
 import { button, enter, ownCard, tab, text } from './support/steps';
 
-// A name that is not localhost gets no secure context, like an address on the venue's network.
-test.use({
-  launchOptions: {
-    executablePath: installedBrowser,
-    args: ['--host-resolver-rules=MAP venue.test 127.0.0.1', '--no-proxy-server'],
-  },
-});
+test.use({ launchOptions: { executablePath: installedBrowser, args: venueArgs } });
 
 test('the first screen weighs at most 1.0 MB over plain HTTP, is cached for good, and contacts no other host', async ({
   newPhone,

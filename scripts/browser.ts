@@ -10,3 +10,6 @@ export const installedBrowser =
     .split(delimiter)
     .flatMap((folder) => names.map((name) => join(folder, name)))
     .find((path) => existsSync(path));
+
+/** Makes venue.test reach this machine. Unlike localhost it is no secure context, just as a venue's network is not. */
+export const venueArgs = ['--host-resolver-rules=MAP venue.test 127.0.0.1', '--no-proxy-server'];
