@@ -20,8 +20,10 @@ test('the first screen weighs at most 1.0 MB over plain HTTP, is cached for good
   const page = await newPhone({ baseURL: origin });
   const requests: any[] = [];
   page.on('request', (request) => requests.push(request));
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
   await expect(button(page, 'Register')).toBeVisible();
+  await page.evaluate(() => document.fonts.ready.then(() => undefined));
+  expect(requests.filter((request) => request.url().endsWith('.woff2'))).toHaveLength(2);
 
   let bytes = 0;
   for (const request of requests) {
