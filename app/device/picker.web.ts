@@ -37,13 +37,11 @@ async function readTakenAt(file: File) {
 }
 
 export async function pickPictures(origin: PictureOrigin, atMost: number) {
-  const files = await chooseFiles(origin, atMost > 1);
-  return Promise.all(
-    files.map(async (file) => ({
-      name: file.name,
-      file,
-      pixels: await countPixels(file),
-      takenAt: await readTakenAt(file).catch(() => undefined),
-    })),
-  );
+  const pick = [];
+  // One at a time, so that a phone's browser never holds the whole pick in memory.
+  for (const file of await chooseFiles(origin, atMost > 1)) {
+    const takenAt = await readTakenAt(file).catch(() => undefined);
+    pick.push({ name: file.name, file, pixels: await countPixels(file), takenAt });
+  }
+  return pick;
 }

@@ -6,7 +6,7 @@ export const pictureRetryMs = 5000;
 
 /** How much of a file shows its kind. */
 export const signatureBytes = 12;
-const signatures = [/^\xff\xd8\xff/, /^\x89PNG/, /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s];
+const signatures = [/^\xff\xd8\xff/, /^\x89PNG/, /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s];
 
 /** Why a file cannot be uploaded, found without decoding it. Its kind is judged by content, not by name. */
 export function problemWith(file: { bytes: number; pixels: number; start: Uint8Array }) {

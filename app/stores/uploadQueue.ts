@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { messageOf, Refused, Unanswered } from '../api/failure';
 import { uploadPhoto } from '../api/photos';
 import type { Picked } from '../device/picker';
-import { previewOf, toJpeg, type Preview } from '../device/pictureFiles';
+import { previewOf, toJpeg, type PictureFile, type Preview } from '../device/pictureFiles';
 import { randomKey } from '../device/randomKey';
 import { deleteUploadFile, keepUploadFile, readUploadFile } from '../device/uploadFiles';
 import { userStorage } from '../device/userStorage';
@@ -26,6 +26,8 @@ interface Kept {
   converted?: boolean;
   /** Why it will not be sent. */
   problem?: string;
+  /** The fault was the server's own, so the same file may yet go through. */
+  canRetry?: boolean;
 }
 
 export interface Upload extends Kept {
@@ -58,8 +60,12 @@ export class UploadQueue {
   }
 
   async restore() {
-    this.state.setState({ uploads: sortBy(Object.values(await this.storage.readAll()), 'order') });
+    const kept = sortBy(Object.values(await this.storage.readAll()), 'order');
+    if (this.closed) return;
+    this.state.setState({ uploads: kept });
     this.work();
+    for (const { id } of kept.filter(({ converted }) => converted))
+      this.showPreview(id, await readUploadFile(id));
   }
 
   /** Resolves once the whole pick is safe on the device. */
@@ -74,6 +80,11 @@ export class UploadQueue {
       await this.save(id, {});
       this.work();
     }
+  }
+
+  async retry(id: string) {
+    await this.save(id, { problem: undefined });
+    this.work();
   }
 
   async remove(id: string) {
@@ -106,7 +117,9 @@ export class UploadQueue {
   private async run(lane: keyof typeof this.busy, { id }: Upload, step: () => Promise<unknown>) {
     if (this.busy[lane] || this.closed) return;
     this.busy[lane] = true;
-    await step().catch((error: unknown) => this.save(id, { problem: messageOf(error) }));
+    await step().catch((error: unknown) =>
+      this.save(id, { problem: messageOf(error), canRetry: error instanceof Refused && error.status >= 500 }),
+    );
     this.busy[lane] = false;
     this.work();
   }
@@ -122,17 +135,17 @@ export class UploadQueue {
     // What this device cannot decode goes as it is: the server converts it, or says what is wrong.
     const jpeg = original && (await toJpeg(original).catch(() => undefined));
     if (this.closed) return;
-    if (jpeg) {
-      await keepUploadFile(id, jpeg.file);
-      this.show(id, { preview: previewOf(jpeg.file) });
-    }
+    if (jpeg) await keepUploadFile(id, jpeg.file);
+    this.showPreview(id, jpeg?.file);
     await this.save(id, { converted: true });
   }
 
   private async send({ id, weddingId, takenAt, tries = 0 }: Upload) {
     const file = await readUploadFile(id);
     if (this.closed) return;
-    if (!file) return this.save(id, { problem: t('uploads.lost') });
+    // Without its record too, it was sent from another tab of this browser.
+    if (!file)
+      return (await this.storage.read(id)) ? this.save(id, { problem: t('uploads.lost') }) : this.remove(id);
     const onProgress = (progress: number) => this.show(id, { progress });
     this.sending = new AbortController();
     onProgress(0);
@@ -156,6 +169,10 @@ export class UploadQueue {
     this.state.setState({
       uploads: this.uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
     });
+  }
+
+  private showPreview(id: string, file: PictureFile | undefined) {
+    if (file && this.find(id)) this.show(id, { preview: previewOf(file) });
   }
 
   private async save(id: string, changes: Partial<Kept>) {

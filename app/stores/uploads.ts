@@ -48,4 +48,5 @@ export async function pickUploads(weddingId: string, origin: PictureOrigin) {
   return pick.length > 0 ? 'added' : 'nothing';
 }
 
+export const retryUpload = async (id: string) => queue?.retry(id);
 export const dismissUpload = async (id: string) => queue?.remove(id);

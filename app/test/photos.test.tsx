@@ -91,7 +91,9 @@ describe('the grid', () => {
 describe('the viewer', () => {
   const goBack = jest.fn();
   const viewer = (
-    <PhotoViewer {...({ route: { params: { photoId: '00001' } }, navigation: { goBack } } as any)} />
+    <PhotoViewer
+      {...({ route: { params: { photoId: '00001' } }, navigation: { goBack, isFocused: () => true } } as any)}
+    />
   );
 
   test('lets a guest save someone else’s photo, and nothing more', async () => {

@@ -6,7 +6,7 @@ import * as photos from '../api/photos';
 import { instantOfExif, problemWith } from '../rules/pictures';
 import { useConnection } from '../stores/connection';
 import { signOut } from '../stores/session';
-import { discardUploads, openUploads, pickUploads, useUploads } from '../stores/uploads';
+import { discardUploads, openUploads, pickUploads, retryUpload, useUploads } from '../stores/uploads';
 import { contentOf, jpegOf, otherFile, picture, willPick } from './support/gallery';
 import { photo } from './support/samples';
 import './support/signedIn';
@@ -106,6 +106,14 @@ test('an unanswered upload is sent again, behind the others', async () => {
   uploadPhoto.mockRejectedValueOnce(new Unanswered('unreachable'));
   await upload(picture('first.jpg'), picture('second.jpg', 'jpeg', 800, 600));
   await waitFor(() => expect(received).toEqual([jpegOf(800, 600), jpegOf(2048, 1536)]));
+});
+
+test('a photo that the server failed on is kept, and can be sent again', async () => {
+  uploadPhoto.mockRejectedValueOnce(new Refused(500, { code: 'internal', message: 'Something went wrong.' }));
+  await upload(picture('only copy.jpg'));
+  await waitFor(() => expect(queue()).toMatchObject([{ problem: 'Something went wrong.', canRetry: true }]));
+  await retryUpload(queue()[0]!.id);
+  await waitFor(() => expect(received).toEqual([jpegOf(2048, 1536)]));
 });
 
 test('signing out cancels the upload under way and clears the queue', async () => {

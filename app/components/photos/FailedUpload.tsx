@@ -8,14 +8,16 @@ import { RoundButton } from '../RoundButton';
 interface Props {
   name: string;
   problem: string;
+  onRetry?: () => void;
   onDismiss(): void;
 }
 
-export const FailedUpload = ({ name, problem, onDismiss }: Props) => (
+export const FailedUpload = ({ name, problem, onRetry, onDismiss }: Props) => (
   <Panel style={layout.row}>
     <View style={layout.fill}>
       <ErrorText>{t('uploads.failed', { name, problem })}</ErrorText>
     </View>
+    {onRetry ? <RoundButton icon="refresh" name={t('uploads.retry', { name })} onPress={onRetry} /> : null}
     <RoundButton icon="close" name={t('uploads.dismiss', { name })} onPress={onDismiss} />
   </Panel>
 );

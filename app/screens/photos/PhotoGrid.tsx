@@ -11,7 +11,7 @@ import { tilesPerRow } from '../../components/photos/PhotoTile';
 import { usePhotos } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import type { Upload } from '../../stores/uploadQueue';
-import { dismissUpload } from '../../stores/uploads';
+import { dismissUpload, retryUpload } from '../../stores/uploads';
 import { SharedTile, UploadTile } from './Tiles';
 
 interface Props {
@@ -52,10 +52,15 @@ export function PhotoGrid({ mine = false, uploads = [] }: Props) {
       {...{ refresh, viewabilityConfig, onViewableItemsChanged }}
       ListHeaderComponent={
         <View>
-          {uploads.map(({ id, name, problem }) =>
+          {uploads.map(({ id, name, problem, canRetry }) =>
             problem ? (
               <View key={id} style={styles.failure}>
-                <FailedUpload name={name} problem={problem} onDismiss={() => dismissUpload(id)} />
+                <FailedUpload
+                  name={name}
+                  problem={problem}
+                  onRetry={canRetry ? () => retryUpload(id) : undefined}
+                  onDismiss={() => dismissUpload(id)}
+                />
               </View>
             ) : null,
           )}

@@ -89,7 +89,7 @@ export default function PhotoViewer({ route, navigation }: ScreenProps<'Photo'>)
           title={t('photos.deleteTitle')}
           body={t('photos.deleteBody')}
           yes={t('common.delete')}
-          action={() => deletePhoto(photo).then(navigation.goBack)}
+          action={() => deletePhoto(photo).then(() => navigation.isFocused() && navigation.goBack())}
           onClose={() => setDeleting(false)}
         />
       ) : null}
