@@ -2,10 +2,13 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { limits } from '@wedding/contract';
 import sharp from 'sharp';
 import { installedBrowser } from '../scripts/browser';
+import { upload as uploadThroughApi } from '../server/test/support/photos';
+import { canvas } from '../server/test/support/pictures';
 import { freshPhone, must, type Person } from '../server/test/support/world';
-import { assorted, groupPhoto, named, plain, selfies } from './photos/pictures';
+import { assorted, groupPhoto, named, selfies } from './photos/pictures';
 import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { button, dialog, enter, fillRegistration, tab, text } from './support/steps';
@@ -167,7 +170,7 @@ test('each bad file is named with its cause, and the good ones are converted and
   world,
 }) => {
   const page = await openPhotos(await newPhone(), world.manager);
-  const sideways = plain('navy', 4000, 3000)
+  const sideways = canvas(4000, 3000)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD2: { DateTimeOriginal: '2030:12:14 19:30:00', OffsetTimeOriginal: '+05:30' } });
   await upload(page, [
@@ -176,7 +179,7 @@ test('each bad file is named with its cause, and the good ones are converted and
     named('menu.pdf', Buffer.from('%PDF-1.7'), 'application/pdf'),
     named('heavy.jpg', Buffer.concat([groupPhoto, Buffer.alloc(15 * 2 ** 20)])),
     named('broken.jpg', groupPhoto.subarray(0, 100)),
-    named('clear.png', await plain('#0000').png().toBuffer(), 'image/png'),
+    named('clear.png', await canvas(300, 200).ensureAlpha(0).png().toBuffer(), 'image/png'),
   ]);
   for (const message of [
     /^empty\.jpg was not uploaded.*empty/,
@@ -251,6 +254,33 @@ test('a pick stops at 30 photos, which stay under the rate limit', async ({ newP
   await expect(page.getByRole('img', { name: /\.jpg, / })).toHaveCount(0, { timeout: 90_000 });
   expect(await photosOf(world.manager, world.path)).toHaveLength(30);
   expect(refused).toEqual([]);
+});
+
+test('scrolling reaches past the first page, and leaving lets go of the pictures', async ({
+  newPhone,
+  world,
+}) => {
+  const count = limits.photosPerPage + 3;
+  for (const { buffer } of await assorted(count)) await uploadThroughApi(world.manager, world.path, buffer);
+  const page = await openPhotos(await newPhone(), world.manager);
+  const firstBlob = await tiles(page).first().locator('img').getAttribute('src');
+  const isHeld = () =>
+    page.evaluate(
+      (address) =>
+        fetch(address!).then(
+          () => true,
+          () => false,
+        ),
+      firstBlob,
+    );
+  expect(await isHeld()).toBe(true);
+
+  await expect(async () => {
+    await page.getByTestId('photo-grid').evaluate((grid) => (grid.scrollTop += 600));
+    expect(await button(page, new RegExp(`^Photo ${count}`)).count()).toBe(1);
+  }).toPass({ intervals: [200] });
+  await tab(page, 'Photos of me').click();
+  await expect.poll(isHeld).toBe(false);
 });
 
 test('a manager hides and unhides a photo, and its uploader deletes it', async ({ newPhone, world }) => {

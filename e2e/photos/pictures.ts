@@ -1,9 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import sharp from 'sharp';
-
-const sample = (number: number) =>
-  readFileSync(createRequire(import.meta.url).resolve(`@vladmandic/face-api/demo/sample${number}.jpg`));
+import { canvas, sample } from '../../server/test/support/pictures';
 
 /** A webcam's frame, cut from one of face-api's sample pictures around a point. */
 const frameOf = (number: number, x: number, y: number, width: number) =>
@@ -21,18 +17,15 @@ export const selfies = {
   farAway: await frameOf(3, 500, 480, 1000),
 };
 
-export const plain = (background: string, width = 300, height = 200) =>
-  sharp({ create: { width, height, channels: 4, background } });
-
 export const named = (name: string, buffer: Buffer, mimeType = 'image/jpeg') => ({ name, buffer, mimeType });
 
-/** Pictures that all differ, because the server takes the same bytes for the same photo. */
+/** They differ in their pixels, because the same bytes after conversion are the same photo. */
 export const assorted = (count: number) =>
   Promise.all(
     Array.from({ length: count }, async (_, index) =>
       named(
         `${index + 1}.jpg`,
-        await plain('teal', 300 + index)
+        await canvas(300 + index, 200)
           .jpeg()
           .toBuffer(),
       ),
