@@ -21,6 +21,7 @@ jest.mock('expo', () => {
 });
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 jest.mock('../api/photos');
+jest.mock('../device/toast');
 jest.mock('../api/accounts');
 
 const api = jest.mocked(photos);

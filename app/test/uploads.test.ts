@@ -3,6 +3,7 @@ import { limits } from '@wedding/contract';
 import { Directory, Paths } from 'expo-file-system';
 import { Refused, Unanswered } from '../api/failure';
 import * as photos from '../api/photos';
+import { toast } from '../device/toast';
 import { instantOfExif, problemWith } from '../rules/pictures';
 import { useConnection } from '../stores/connection';
 import { signOut } from '../stores/session';
@@ -12,6 +13,7 @@ import { photo } from './support/samples';
 import './support/signedIn';
 
 jest.mock('../api/photos');
+jest.mock('../device/toast');
 jest.mock('../api/accounts', () => ({ signOut: async () => undefined }));
 const uploadPhoto = jest.mocked(photos.uploadPhoto);
 
@@ -85,6 +87,7 @@ test('a pick stops at 30', async () => {
   await upload(...Array.from({ length: 31 }, (_, index) => picture(`${index}.jpg`)));
   await waitFor(() => expect(queue()).toEqual([]));
   expect(received).toHaveLength(30);
+  expect(toast).toHaveBeenCalledWith(expect.stringContaining('first 30'));
 });
 
 test('the queue waits out a lost connection and a restart, for its own user alone', async () => {
