@@ -1,8 +1,9 @@
-import { copyFile } from 'node:fs/promises';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import manifest from '../package.json';
+import { licencesOf } from '../scripts/licences';
 
 const forNode: BuildOptions = {
   bundle: true,
@@ -32,8 +33,9 @@ const require = requireFrom(import.meta.url), __dirname = pathOfUrl(new URL('.',
 /** Bundles the picture worker with its models, for the server whose bundle is in `serverFolder`. */
 export async function bundleWorker(serverFolder: string) {
   const outdir = join(serverFolder, 'worker');
-  await build({
+  const { metafile } = await build({
     ...forNode,
+    metafile: true,
     entryPoints: ['server/src/pictures/worker/main.ts'],
     outdir,
     mainFields: ['module', 'main'],
@@ -43,6 +45,8 @@ export async function bundleWorker(serverFolder: string) {
   });
   const { resolve } = createRequire(import.meta.url);
   await Promise.all(workerFiles.map((file) => copyFile(resolve(file), join(outdir, basename(file)))));
+  const sources = [...Object.keys(metafile.inputs), ...workerFiles.map((file) => `node_modules/${file}`)];
+  await writeFile(join(outdir, 'licences.txt'), licencesOf(sources));
   return join(outdir, 'main.js');
 }
 

@@ -71,7 +71,7 @@ export class PictureWorker {
       throw new Error(`The picture worker failed: ${report.fault}`);
     } catch (error) {
       if (!ended.signal.aborted) throw error;
-      // A crash or a hang is put down to the file, or an app would send it again for ever.
+      // The likeliest cause of a crash or a hang is the file.
       if (child.signalCode && !this.closed)
         throw new Refusal('broken_picture', { message: 'The server could not read this picture.' });
       throw new Error('The picture worker ended during a job.');

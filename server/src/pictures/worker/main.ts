@@ -7,6 +7,11 @@ import { jobs } from './jobs';
 sharp.cache(false);
 sharp.concurrency(1);
 
+// Ctrl-C and service managers signal every process, but requests in flight still need this one.
+// It ends when the server says so, or is gone.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+process.on('disconnect', () => process.exit());
+
 async function carryOut({ job, path }: Order): Promise<Report> {
   try {
     return { result: await jobs[job](path) };
