@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { explainFailure } from '../platform/operatorError';
@@ -8,6 +8,9 @@ import type { Settings } from '../platform/settings';
 export const renditions = ['picture', 'thumbnail'] as const;
 export type Rendition = (typeof renditions)[number];
 export type Renditions = Partial<Record<Rendition, Uint8Array>>;
+
+/** A file gets its name only when whole, or a backup could copy half of it. */
+const draftOf = (path: string) => `${path}.draft`;
 
 /** The files of photos and selfies, named by id. A file is written once and never changed. */
 export async function openMediaFolder({ DATABASE_URL, DATA_DIR }: Settings) {
@@ -24,7 +27,10 @@ export async function openMediaFolder({ DATABASE_URL, DATA_DIR }: Settings) {
     async write(id: string, files: Renditions) {
       for (const rendition of renditions) {
         const bytes = files[rendition];
-        if (bytes) await writeFile(pathOf(id, rendition), bytes, { flag: 'wx', mode: 0o600, flush: true });
+        if (!bytes) continue;
+        const path = pathOf(id, rendition);
+        await writeFile(draftOf(path), bytes, { mode: 0o600, flush: true });
+        await rename(draftOf(path), path);
       }
       // Windows cannot sync a folder.
       if (process.platform === 'win32') return;
@@ -37,8 +43,10 @@ export async function openMediaFolder({ DATABASE_URL, DATA_DIR }: Settings) {
         throw error.code === 'ENOENT' ? new Refusal('not_found') : error;
       }),
 
-    remove: (id: string) =>
-      Promise.all(renditions.map((rendition) => rm(pathOf(id, rendition), { force: true }))),
+    async remove(id: string) {
+      const paths = renditions.map((rendition) => pathOf(id, rendition));
+      await Promise.all([...paths, ...paths.map(draftOf)].map((path) => rm(path, { force: true })));
+    },
 
     async close() {
       if (temporary) await rm(folder, { recursive: true, force: true });

@@ -1,4 +1,5 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { limits } from '@wedding/contract';
 import sharp from 'sharp';
@@ -173,6 +174,15 @@ test('a request that is not a form with one file is refused', async () => {
   for (const type of ['multipart/form-data; boundary=b', 'multipart/form-data']) {
     expect(await post(cutShort, { 'content-type': type })).toMatchObject(refusal(400, 'invalid'));
   }
+});
+
+test('a file has its name only once it is whole', async () => {
+  const media = await openMediaFolder(readSettings(await freshStorage()));
+  const picture = Buffer.alloc(limits.photoBytes);
+  const writing = media.write('a', { picture });
+  while (!existsSync(media.pathOf('a', 'picture'))) await setImmediate();
+  expect(statSync(media.pathOf('a', 'picture')).size).toBe(picture.length);
+  await writing;
 });
 
 test('beside an in-memory database, files stay out of DATA_DIR and go on closing', async () => {
