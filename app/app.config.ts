@@ -19,6 +19,7 @@ const config: ExpoConfig = {
     bundleIdentifier: identifier,
     supportsTablet: true,
     infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'A photo that you save is added to your library.',
       // Android's debug builds allow cleartext by themselves. iOS has one setting for both kinds.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,

@@ -45,5 +45,7 @@ export function goLive(token: string, inbox: Inbox) {
     stopFollowing();
     notifier.close();
     inbox.close();
+    // Ends the rechecking: with nobody signed in there is no banner to keep true.
+    markOnline();
   };
 }

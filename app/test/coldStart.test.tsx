@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../App';
+import { userStorage } from '../device/userStorage';
+import { signOut } from '../stores/session';
+import { confirmedAt, event, wedding } from './support/samples';
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async () => JSON.stringify({ token: 'token', userId: 'me' }),
+  deleteItemAsync: async () => undefined,
+}));
+jest.mock('../api/client', () => {
+  const { Unanswered } = jest.requireActual('../api/failure');
+  const fail = () => Promise.reject(new Unanswered('unreachable'));
+  return { callAs: jest.fn(), call: fail, get: fail, list: fail, post: fail, isServerUp: async () => false };
+});
+
+test('with no connection, the whole app starts on the schedule, the menu and the guest’s table', async () => {
+  (globalThis as any).WebSocket = class {
+    constructor() {
+      setTimeout(() => (this as any).onclose?.({ code: 1006 }));
+    }
+    close = jest.fn();
+  };
+  const dish = {
+    id: 'd',
+    eventId: 'e',
+    course: 'main',
+    name: 'Dal',
+    description: null,
+    vegetarian: true,
+    allergens: [],
+  };
+  const kept = { weddings: [wedding], 'w/events': [event], 'w/dishes': [dish], 'w/own': [confirmedAt('7')] };
+  for (const [key, data] of Object.entries(kept))
+    await userStorage('me', 'reads').write(key, { data, fetchedAt: Date.now() - 7_200_000 });
+  await userStorage('me', 'choices').write('wedding', 'w');
+
+  render(<App />);
+  await screen.findByText('Offline');
+  fireEvent.press(screen.getByText('Dining'));
+  expect(await screen.findByText('Table 7')).toBeOnTheScreen();
+  expect(screen.getByText('Last updated 2 hours ago.')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Events'));
+  fireEvent.press(await screen.findByText('Lakeside Hall'));
+  expect(await screen.findByText('Dal')).toBeOnTheScreen();
+
+  await act(signOut);
+  expect(await screen.findByText('Register')).toBeOnTheScreen();
+});
