@@ -25,6 +25,7 @@ const infoPlist = readFileSync('app/ios/WeddingEventGuide/Info.plist', 'utf8');
 assert.doesNotMatch(infoPlist, /<key>NSAllows\w+<\/key>\s*<true/);
 assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), [
   'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ]);
 
