@@ -8,6 +8,11 @@ const idleMs = 60_000;
 const longestJobMs = 120_000;
 /** Below the server's, yet not so low that a busy machine keeps a selfie waiting for half a minute. */
 const workerPriority = Math.min(getPriority() + 5, constants.priority.PRIORITY_LOW);
+/**
+ * It reads strangers' files, so it gets none of the server's settings. This one makes glibc give large
+ * buffers back once they are freed.
+ */
+const workerEnvironment = { MALLOC_MMAP_THRESHOLD_: '131072' };
 
 /**
  * A child process that does one job at a time, so that a file which crashes a decoder fails its own job
@@ -35,8 +40,7 @@ export class PictureWorker {
   }
 
   private startChild() {
-    // It reads strangers' files, so it is not told the database's address.
-    const child = fork(this.script, { serialization: 'advanced', env: {}, execArgv: [] });
+    const child = fork(this.script, { serialization: 'advanced', env: workerEnvironment, execArgv: [] });
     const forget = () => {
       if (this.child === child) this.child = undefined;
     };
