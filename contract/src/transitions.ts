@@ -24,8 +24,10 @@ interface Step {
 }
 
 /** On the wire, unseating is a reject that names the confirmed state. */
-export const transitionOf = ({ action, from }: Step) =>
-  transitions[action === 'reject' && from === 'confirmed' ? 'unseat' : action];
+export const transitionName = ({ action, from }: Step) =>
+  action === 'reject' && from === 'confirmed' ? 'unseat' : action;
+
+export const transitionOf = (step: Step) => transitions[transitionName(step)];
 
 /** False when someone else got there first. */
 export const stillApplies = (step: Step, current: { status: Status; tableId: string | null }) =>

@@ -124,7 +124,7 @@ describe('deciding', () => {
   test('rejecting a confirmed party needs a reason and frees its seats', async () => {
     const world = await openWedding(send);
     const table = await world.addTable('1', 6);
-    const { reservation } = await world.seat(4, table);
+    const { guest, reservation } = await world.seat(4, table);
     const unseat = (reason?: string) =>
       world.manager.patch(`/reservations/${reservation.id}`, { action: 'reject', from: 'confirmed', reason });
 
@@ -137,6 +137,7 @@ describe('deciding', () => {
       rejectReason: 'Hall closed',
     });
     expect(await world.seatsFree(table)).toBe(6);
+    expect((await noticesOf(guest))[0].text).toBe('You no longer have a table for Reception. Hall closed');
   });
 
   test('a move checks where the party sits and what the new table holds, and leaves a history', async () => {
@@ -232,6 +233,23 @@ describe('tables', () => {
     expect(await world.manager.patch(path, { seats: 4 })).toMatchObject(refusal(422, 'seats_in_use'));
     expect(await must(world.manager.patch(path, { seats: 5 }))).toMatchObject({ label: '1', seatsFree: 0 });
     expect(await world.manager.delete(path)).toMatchObject(refusal(409, 'table_in_use'));
+  });
+
+  test('no two tables read alike to a guest, and those seated hear of a new label', async () => {
+    const world = await openWedding(send);
+    const tables = `${world.eventPath}/tables`;
+    const table = await world.addTable('1', 8);
+    const { guest } = await world.seat(2, table);
+    expect(await world.manager.post(tables, { label: 'table 1', seats: 4 })).toMatchObject(
+      refusal(409, 'label_taken'),
+    );
+
+    for (const change of [{ seats: 6 }, { label: 'Table 1' }, { label: '9' }])
+      await must(world.manager.patch(`${tables}/${table.id}`, change));
+    expect(await noticesOf(guest)).toMatchObject([
+      { kind: 'moved', text: 'Your table for Reception is now called Table 9.' },
+      { kind: 'confirmed' },
+    ]);
   });
 
   test('deleting a table clears preferences for it', async () => {

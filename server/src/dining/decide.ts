@@ -1,6 +1,7 @@
 import {
   fits,
   stillApplies,
+  transitionName,
   transitionOf,
   type CancelCause,
   type Reservation,
@@ -76,7 +77,7 @@ export async function decide(
     if (repeated) return repeated;
 
     const after = await applyCommand(change, await readReservation(change.db, id), command, { key });
-    await tellOfStep(change, command.action, after);
+    await tellOfStep(change, transitionName(command), after);
     return after;
   });
 }

@@ -1,4 +1,4 @@
-import { limits, type DiningTable, type NewTable, type TableBatch } from '@wedding/contract';
+import { limits, tableName, type DiningTable, type NewTable, type TableBatch } from '@wedding/contract';
 import { changeWithinEvent } from '../events/lock';
 import { readEvent } from '../events/queries';
 import type { Database } from '../platform/database';
@@ -9,9 +9,10 @@ import { checkAccess, type Actor } from '../weddings/access';
 import type { WeddingChange } from '../weddings/lock';
 import { findTable, selectTables } from './queries';
 import { resetRequestLists } from './requestList';
+import { tellOfNewLabel } from './telling';
 
-// Through upper case first, so that "Straße" meets "STRASSE".
-const keyOf = (label: string) => label.toUpperCase().toLowerCase();
+// As guests read it, so that "7" meets "Table 7", and through upper case, so that "Straße" meets "STRASSE".
+const keyOf = (label: string) => tableName(label).toUpperCase().toLowerCase();
 
 async function labelKeys({ db }: WeddingChange, eventId: string) {
   const rows = await db
@@ -58,10 +59,7 @@ export const createTableBatch = (
 ) =>
   changeWithinEvent(database, actor, eventId, 'tables', async (change) => {
     const taken = await labelKeys(change, eventId);
-    const highest = Math.max(
-      0,
-      ...[...taken].map((key) => Number(/^(?:table )?(\d{1,9})$/.exec(key)?.[1] ?? 0)),
-    );
+    const highest = Math.max(0, ...[...taken].map((key) => Number(/^table (\d{1,9})$/.exec(key)?.[1] ?? 0)));
     const tables = Array.from({ length: count }, (_, index) => ({
       label: String(highest + index + 1),
       seats,
@@ -96,6 +94,7 @@ export const updateTable = (
       .where('id', '=', tableId)
       .execute();
     if (label !== table.label) await resetRequestLists(change);
+    if (labelKey !== keyOf(table.label)) await tellOfNewLabel(change, tableId, label);
     return { ...table, label, seats, seatsFree };
   });
 

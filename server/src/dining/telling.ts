@@ -4,7 +4,7 @@ import { memberIds } from '../weddings/access';
 import { announceChange, type WeddingChange } from '../weddings/lock';
 import type { GuestReservation } from './queries';
 
-type Action = HistoryEntry['action'];
+type Action = HistoryEntry['action'] | 'unseat';
 
 /** Notices show on lock screens and outlast a role, so they hold no number and no note. */
 function wording(action: Action, reservation: GuestReservation): Pick<Draft, 'kind' | 'text'> {
@@ -18,6 +18,8 @@ function wording(action: Action, reservation: GuestReservation): Pick<Draft, 'ki
       return { kind: 'confirmed', text: `Your table for ${eventName} is confirmed: ${table}.` };
     case 'move':
       return { kind: 'moved', text: `Your table for ${eventName} has changed. You are now at ${table}.` };
+    case 'unseat':
+      return { kind: 'rejected', text: `You no longer have a table for ${eventName}. ${rejectReason}` };
     case 'reject':
       return {
         kind: 'rejected',
@@ -43,4 +45,20 @@ export async function tellOfStep(change: WeddingChange, action: Action, after: G
   );
   announceChange(change, 'reservations', 'managers');
   if (byGuest) change.announce({ type: 'userChanged', userId: after.guestId, topic: 'reservations' });
+}
+
+/** Those seated were told the old label, which may now be another table's. */
+export async function tellOfNewLabel(change: WeddingChange, tableId: string, label: string) {
+  const seated = await change.db
+    .selectFrom('reservations')
+    .select(['id', 'guestId', 'eventName'])
+    .where('tableId', '=', tableId)
+    .execute();
+  const notices = seated.map(({ id, guestId, eventName }): Draft => ({
+    userId: guestId,
+    kind: 'moved',
+    text: `Your table for ${eventName} is now called ${tableName(label)}.`,
+    reservationId: id,
+  }));
+  await storeNotices(change, notices);
 }
