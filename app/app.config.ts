@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import manifest from '../package.json';
 
 const pink = '#EC407A';
@@ -78,4 +79,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications claims remote push, which the app never uses and a free Apple account cannot sign.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { run } from './run';
+
+// A library's open-ended peer range can pull in another SDK's native module, and no bundler would notice.
+const sdkOf = (name: string) =>
+  (
+    JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8')) as { version: string }
+  ).version.split('.')[0];
+for (const name of readdirSync('node_modules')) {
+  if (existsSync(`node_modules/${name}/expo-module.config.json`))
+    assert.equal(sdkOf(name), sdkOf('expo'), `${name} is of another Expo SDK`);
+}
 
 // Catches imports that only the web accepts. Hermes' compiler does not run on every processor, so no bytecode.
 run('npx expo export --platform ios --platform android --no-bytecode --output-dir ../dist/phones', 'app');
@@ -28,5 +38,10 @@ assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), [
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ]);
+
+assert.doesNotMatch(
+  readFileSync('app/ios/WeddingEventGuide/WeddingEventGuide.entitlements', 'utf8'),
+  /aps-environment/,
+);
 
 if (!wasGenerated) for (const folder of generated) rmSync(folder, { recursive: true });
