@@ -96,15 +96,21 @@ test('the manager’s list opens from the device, with its age, and decisions ar
   await expect(button(page, 'Reject')).toBeDisabled();
 });
 
-test('the poll alone turns the chip when sockets are blocked', async ({ newPhone, world }) => {
+test('where sockets are blocked, the chip still turns, the notice shows and the schedule follows', async ({
+  newPhone,
+  world,
+}) => {
   const guest = await world.addGuest();
   const request = await world.ask(guest, 2);
   const page = await newPhone();
   await page.routeWebSocket('**/live', (socket) => socket.close());
   await enter(page, guest, 'Dining');
   await expect(ownCard(page)).toContainText('Pending');
+  await expect.poll(storedOn(page)).toContain('notices/seen');
+  await must(world.manager.patch(world.eventPath, { venueName: 'The Annexe' }));
   await must(world.accept(request, await world.addTable('1', 4)));
-  await expect(ownCard(page)).toContainText('Confirmed');
+  await expect(text(page, 'Your table for Reception is confirmed: Table 1.')).toBeVisible();
+  await expect(ownCard(page)).toContainText(/The Annexe.*Confirmed/);
   await expect(text(page, 'Offline')).toBeHidden();
 });
 
@@ -150,4 +156,23 @@ test('a session that was ended elsewhere returns the app to Welcome', async ({ n
   await must(guest.delete('/account'));
   await expect(text(page, 'You were signed out. Sign in again to continue.')).toBeVisible();
   await expect(button(page, 'Register')).toBeVisible();
+});
+
+test('signing out offline asks first, and ends the session in the browser’s other tabs too', async ({
+  newPhone,
+  world,
+}) => {
+  const page = await newPhone();
+  const wifi = await patchyWifi(page);
+  await enter(page, world.manager, 'Profile');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(tab(otherTab, 'Manage')).toBeVisible();
+
+  wifi.silent = true;
+  await expect(text(page, 'Offline')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(dialog(page)).toContainText('cannot sign in again until you are back online');
+  await button(dialog(page), 'Sign out').click();
+  await expect(button(otherTab, 'Register')).toBeVisible();
 });

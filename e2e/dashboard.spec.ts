@@ -191,3 +191,33 @@ test('a role takes effect on the other phone at once, and a lost one takes its c
   await expect(tab(phone, 'Manage')).toHaveCount(0);
   await expect.poll(stored).not.toContain(world.manager.phone);
 });
+
+test('a search finds a guest who is already seated', async ({ newPhone, world }) => {
+  await world.seat(2, await world.addTable('5', 8));
+  const page = await enter(await newPhone(), world.manager, 'Dining');
+  await field(page, 'Search by name or number').fill('gita');
+  await expect(requestOf(page, 'Gita Rao')).toContainText('Table 5');
+});
+
+test('a guest who is about to cancel is warned of a table that has just been given', async ({
+  newPhone,
+  world,
+}) => {
+  const guest = await world.addGuest();
+  const request = await world.ask(guest, 2);
+  const page = await enter(await newPhone(), guest, 'Dining');
+  await button(page, 'Cancel request').click();
+  await must(world.accept(request, await world.addTable('5', 8)));
+  await expect(dialog(page)).toContainText('You give up your seats at Table 5');
+});
+
+test('a typed note survives Escape and the browser’s Back', async ({ newPhone, world }) => {
+  const page = await enter(await newPhone(), await world.addGuest(), 'Dining');
+  await button(page, 'New request').click();
+  await field(page, 'Note (optional)').fill('By the door');
+  await page.keyboard.press('Escape');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tab(page, 'Dining').click();
+  await expect(field(page, 'Note (optional)')).toHaveValue('By the door');
+});

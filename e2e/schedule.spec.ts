@@ -131,7 +131,7 @@ test('the event form names each cause, keeps its values, and asks before discard
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await pickDay(page, 'End date', [2030, 3, 16]);
+  await expect(button(page, 'End date: Sat 16 Mar 2030')).toBeVisible();
   await typeTime(page, 'End time', '12:00');
   await save(page);
   expect((await must(world.manager.get(`${world.path}/events`))).items[0]).toMatchObject({
@@ -182,6 +182,7 @@ test('after a leak, the code is replaced and the intruder removed', async ({ new
   await button(page, 'Remove Eve Smith').click();
   await button(page, 'Remove').click();
   await expect(text(page, 'Eve Smith')).toBeHidden();
+  await expect(text(intruder, 'You are no longer in “Maya & Tom”.')).toBeVisible();
   await expect(text(intruder, 'No weddings yet.')).toBeVisible();
 });
 

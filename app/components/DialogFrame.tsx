@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
@@ -10,7 +11,7 @@ import { Backdrop } from './Backdrop';
 interface Props {
   title: string;
   onClose(): void;
-  /** Set while the dialog holds typed text, so that a stray tap outside does not lose it. */
+  /** Set while the dialog holds typed text, so that only its own buttons close it. */
   holdOpen?: boolean;
   /** Set when `children` scroll by themselves. */
   ownScrolling?: boolean;
@@ -30,6 +31,9 @@ export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, ch
   );
   const content = <ThemeProvider theme={onCard}>{children}</ThemeProvider>;
   const { top, bottom } = useSafeAreaInsets();
+  // A browser's Back can change the screen beneath.
+  const focused = useIsFocused();
+  const dismiss = () => holdOpen || onClose();
   const heading = (
     <Text variant="titleLarge" role="heading" aria-level={2}>
       {title}
@@ -41,12 +45,13 @@ export function DialogFrame({ title, onClose, holdOpen, ownScrolling, footer, ch
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      visible={focused}
+      onRequestClose={dismiss}
       aria-label={title}
     >
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.backdrop }]}>
         <View style={[layout.fill, styles.stage, { marginTop: top, marginBottom: bottom }]}>
-          <Backdrop onPress={holdOpen ? undefined : onClose} />
+          <Backdrop onPress={dismiss} />
           {/* Takes the first focus on the web, where a field would raise the keyboard unasked. */}
           <View tabIndex={-1} style={[styles.card, { backgroundColor: colors.elevation.level3 }]}>
             {ownScrolling ? (

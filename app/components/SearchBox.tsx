@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { layout, space, touchTarget } from '../assets/styles/layout';
 import { useAppTheme } from '../assets/styles/theme';
@@ -13,8 +14,10 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props) {
   const { colors, fonts } = useAppTheme();
+  const [focused, setFocused] = useState(false);
+  const ring = focused && { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` };
   return (
-    <View style={[layout.row, styles.box, { borderColor: colors.outline }]}>
+    <View style={[layout.row, styles.box, { borderColor: colors.outline }, ring]}>
       <Icon name="magnify" color={colors.grey} />
       <TextInput
         aria-label={label}
@@ -22,6 +25,8 @@ export function SearchBox({ label, value, onChange }: Props) {
         placeholderTextColor={colors.grey}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -41,7 +46,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     paddingHorizontal: space.s,
-    borderRadius: 10,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: touchTarget,
     fontSize: 16,
   },

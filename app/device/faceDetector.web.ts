@@ -1,9 +1,6 @@
 import manifest from '@vladmandic/face-api/model/tiny_face_detector_model-weights_manifest.json';
 import weightsAddress from '@vladmandic/face-api/model/tiny_face_detector_model.bin';
-import type { Size } from '@wedding/contract';
-
-// The small input finds close-ups, which the large one misses. The large one finds who should move closer.
-const inputSizes = [160, 416];
+import { selfieFault, type Size } from '@wedding/contract';
 
 async function loadDetector() {
   const faceApi = await import('@vladmandic/face-api');
@@ -22,9 +19,12 @@ async function loadDetector() {
 export async function detectFaces({ file }: { file: Blob }): Promise<Size[]> {
   const { bufferToImage, detectAllFaces, TinyFaceDetectorOptions } = await loadDetector();
   const image = await bufferToImage(file);
-  for (const inputSize of inputSizes) {
-    const faces = await detectAllFaces(image, new TinyFaceDetectorOptions({ inputSize }));
-    if (faces.length > 0) return faces.map(({ box }) => box);
-  }
-  return [];
+  const detect = async (inputSize: number) =>
+    (await detectAllFaces(image, new TinyFaceDetectorOptions({ inputSize }))).map(({ box }) => box);
+
+  // The small input finds close-ups, which the large one misses. The large one counts distant faces.
+  const near = await detect(160);
+  if (!selfieFault(near, image)) return near;
+  const far = await detect(416);
+  return far.length > near.length ? far : near;
 }

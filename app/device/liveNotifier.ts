@@ -1,4 +1,4 @@
-import { liveCloseCodes, livePing, type LiveHello, type LiveSignal, type Notice } from '@wedding/contract';
+import { livePing, type LiveHello, type LiveSignal, type Notice } from '@wedding/contract';
 import type { NoticeHandler, Notifier } from './notifier';
 import { serverAddress } from './serverAddress';
 
@@ -9,7 +9,6 @@ const longestRetryMs = 15_000;
 interface LiveEvents {
   onSignal(signal: LiveSignal): void;
   onLost(): void;
-  onRefused(): void;
 }
 
 /** Holds a WebSocket to our own server, and brings it back when it drops or falls silent. */
@@ -52,10 +51,7 @@ export class LiveNotifier implements Notifier {
       if ('signal' in message) this.events.onSignal(message);
       else for (const handler of this.handlers) handler(message);
     };
-    socket.onclose = ({ code }) => {
-      this.reconnectLater();
-      if (code === liveCloseCodes.signedOut) this.events.onRefused();
-    };
+    socket.onclose = () => this.reconnectLater();
   }
 
   close() {

@@ -3,16 +3,18 @@ import { t } from '../i18n';
 
 const channelId = 'updates';
 
+// Without a handler, a notification that comes while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 export async function askToNotify() {
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      // Android shows no banner for a silent notification.
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
   // Android 13 shows no prompt until a channel exists.
   await Notifications.setNotificationChannelAsync(channelId, {
     name: t('appName'),
@@ -33,3 +35,5 @@ export async function notify(text: string) {
   }
   return granted;
 }
+
+export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();

@@ -1,3 +1,4 @@
 // expo-notifications cannot show a notification in a browser, so every notice becomes a toast.
 export const askToNotify = async () => undefined;
 export const notify = async () => false;
+export const clearNotifications = async () => undefined;

@@ -1,5 +1,7 @@
-export {
-  deleteItemAsync as deleteSecret,
-  getItemAsync as readSecret,
-  setItemAsync as saveSecret,
-} from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+const key = 'session';
+
+export const readSecret = () => getItemAsync(key);
+export const saveSecret = (value: string) => setItemAsync(key, value);
+export const deleteSecret = () => deleteItemAsync(key);

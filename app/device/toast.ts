@@ -5,3 +5,5 @@ export function toast(text: string) {
   Toast.show({ text1: text, visibilityTime: 5000 });
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export const clearToast = () => Toast.hide();

@@ -58,6 +58,8 @@ export function HomeTabs() {
         headerShown: false,
         tabBarStyle: { height: 80 + bottom, paddingTop: 8 },
         tabBarLabelPosition: 'below-icon',
+        // Five labels have no room to grow. iOS shows a held one enlarged.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 20 },
         tabBarInactiveTintColor: colors.grey,
         tabBarBadgeStyle: { backgroundColor: colors.news, minWidth: 10, height: 10, top: 0 },

@@ -1,8 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { Wedding } from '@wedding/contract';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { navigationTheme, useAppTheme } from '../assets/styles/theme';
 import { Pending } from '../components/Pending';
+import { toast } from '../device/toast';
+import { t } from '../i18n';
 import { useRead } from '../stores/reads';
 import { useSession } from '../stores/session';
 import { forgetWhatIsOutOfReach, OpenWedding, weddingsRead } from '../stores/weddings';
@@ -25,6 +27,14 @@ function SignedIn() {
   const weddingId = useSession((session) => session.weddingId);
   const wedding = weddings?.find(({ id }) => id === weddingId);
   useEffect(() => weddings && forgetWhatIsOutOfReach(weddings), [weddings]);
+  // Being removed by a manager would otherwise close the wedding without a word.
+  const lastTitle = useRef<string>(undefined);
+  useEffect(() => {
+    if (weddingId && !wedding && lastTitle.current)
+      toast(t('weddings.removed', { title: lastTitle.current }));
+    lastTitle.current = wedding?.title;
+  }, [weddingId, wedding]);
+
   if (weddingId && !weddings && !error) return <Pending />;
 
   // The key starts each wedding on a fresh stack.

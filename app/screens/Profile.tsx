@@ -14,6 +14,7 @@ import { formatPhone } from '../rules/typedValues';
 import { useOnline } from '../stores/connection';
 import { useRead } from '../stores/reads';
 import { deleteAccount, openWedding, signOut, userRead } from '../stores/session';
+import { useUploads } from '../stores/uploads';
 import { leaveWedding, OpenWedding } from '../stores/weddings';
 import { NamesDialog } from './profile/NamesDialog';
 import { Portrait, SelfieRows } from './profile/OwnSelfie';
@@ -21,8 +22,13 @@ import { Portrait, SelfieRows } from './profile/OwnSelfie';
 export function Profile() {
   const user = useRead(userRead()).data;
   const wedding = useContext(OpenWedding);
-  const canWrite = useOnline() && user !== undefined;
-  const { dialog, open, close } = useDialog<{ kind: 'names' | 'leave' | 'delete' }>();
+  const online = useOnline();
+  const canWrite = online && user !== undefined;
+  const { dialog, open, close } = useDialog<{ kind: 'names' | 'leave' | 'signOut' | 'delete' }>();
+  const hasUploads = useUploads(({ uploads }) => uploads.some(({ problem }) => !problem));
+  const losses = [!online && t('account.signOutOffline'), hasUploads && t('account.signOutUploads')].filter(
+    Boolean,
+  );
 
   return (
     <Page>
@@ -50,7 +56,11 @@ export function Profile() {
         </>
       ) : null}
       <View style={layout.grow} />
-      <AppButton icon="logout" label={t('account.signOut')} onPress={signOut} />
+      <AppButton
+        icon="logout"
+        label={t('account.signOut')}
+        onPress={losses.length > 0 ? () => open({ kind: 'signOut' }) : signOut}
+      />
       <AppButton
         look="plain"
         label={t('profile.delete')}
@@ -65,6 +75,15 @@ export function Profile() {
           body={t(`profile.leaveBody.${wedding.role}`)}
           yes={t('profile.leaveAction')}
           action={() => leaveWedding(wedding.id, user.id)}
+          onClose={close}
+        />
+      ) : null}
+      {dialog?.kind === 'signOut' ? (
+        <ConfirmDialog
+          title={t('account.signOutTitle')}
+          body={losses.join(' ')}
+          yes={t('account.signOut')}
+          action={signOut}
           onClose={close}
         />
       ) : null}

@@ -8,7 +8,7 @@ export const useOnline = () => useConnection((connection) => connection.online);
 
 const recheckMs = 2000;
 let recheck: ReturnType<typeof setTimeout> | undefined;
-let checking = false;
+let checking: Promise<void> | undefined;
 let answers = 0;
 
 export function markOnline() {
@@ -17,15 +17,15 @@ export function markOnline() {
   if (!useConnection.getState().online) useConnection.setState({ online: true });
 }
 
-/** Asks the server whether it is there, and keeps asking for as long as it is not. */
-export async function checkConnection() {
-  if (checking) return;
-  checking = true;
+async function ask() {
   clearTimeout(recheck);
   const answersBefore = answers;
   const up = await isServerUp();
-  checking = false;
+  checking = undefined;
   if (up || answers > answersBefore) return markOnline();
   useConnection.setState({ online: false });
   recheck = setTimeout(checkConnection, recheckMs);
 }
+
+/** Asks the server whether it is there, and keeps asking for as long as it is not. */
+export const checkConnection = () => (checking ??= ask());

@@ -25,8 +25,16 @@ export function goLive(token: string, inbox: Inbox) {
     }
   }
 
-  // A refused socket is only a hint. A 401 on a read is what signs the user out.
-  const notifier = new LiveNotifier(token, { onSignal, onLost: checkConnection, onRefused: refreshWatched });
+  // Some networks carry HTTP and no sockets, and there each retry does the socket's work. A 401 on these
+  // reads is also how the app learns that its session was ended elsewhere.
+  async function onLost() {
+    await checkConnection();
+    if (!useConnection.getState().online) return;
+    refreshWatched();
+    await inbox.catchUp().catch(() => undefined);
+  }
+
+  const notifier = new LiveNotifier(token, { onSignal, onLost });
   notifier.onMessage(inbox.receive);
   notifier.register();
 

@@ -1,8 +1,8 @@
 import { limits, type Notice } from '@wedding/contract';
 import { create } from 'zustand';
 import { fetchLatestNotices } from '../api/accounts';
-import { notify } from '../device/notifications';
-import { toast } from '../device/toast';
+import { clearNotifications, notify } from '../device/notifications';
+import { clearToast, toast } from '../device/toast';
 import { userStorage } from '../device/userStorage';
 import { t } from '../i18n';
 import { outdate } from './reads';
@@ -49,6 +49,7 @@ export async function openInbox(userId: string, isNewAccount: boolean) {
   return {
     receive: (notice: Notice) => present(remember([notice])),
     async catchUp() {
+      if (!open) return;
       const latest = await fetchLatestNotices();
       if (!open) return;
       const wereMissed = knowsThePast;
@@ -59,6 +60,9 @@ export async function openInbox(userId: string, isNewAccount: boolean) {
     close() {
       open = false;
       useNews.setState({}, true);
+      // They name guests and reasons, and the next user of this device must not read them.
+      clearToast();
+      clearNotifications().catch(() => undefined);
     },
   };
 }

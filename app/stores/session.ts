@@ -27,7 +27,6 @@ export const useSession = create<SessionState>(() => ({}));
 
 export const userRead = () => readOf<User>({ key: 'user', fetch: api.fetchUser });
 
-const secretName = 'session';
 const choicesOf = (userId: string) => userStorage<string | null>(userId, 'choices');
 let stopLive: (() => void) | undefined;
 
@@ -37,12 +36,12 @@ async function end() {
   closeReads();
   useSession.setState({}, true);
   closeCache();
-  await Promise.all([deleteSecret(secretName), discardUploads(), clearUserStorage()]);
+  await Promise.all([deleteSecret(), discardUploads(), clearUserStorage()]);
 }
 
 function onSignedOut() {
-  toast(t('account.signedOut'));
   void end();
+  toast(t('account.signedOut'));
 }
 
 async function resume(token: string, userId: string, isNewAccount = false) {
@@ -59,14 +58,14 @@ async function resume(token: string, userId: string, isNewAccount = false) {
 }
 
 async function begin({ token, user }: Session, isNewAccount: boolean) {
-  await saveSecret(secretName, JSON.stringify({ token, userId: user.id }));
+  await saveSecret(JSON.stringify({ token, userId: user.id }));
   markOnline();
   await resume(token, user.id, isNewAccount);
 }
 
 /** Needs no network, so the app opens on what it last knew. */
 export async function restoreSession() {
-  const saved = await readSecret(secretName);
+  const saved = await readSecret();
   if (!saved) return;
   const { token, userId } = JSON.parse(saved) as { token: string; userId: string };
   await resume(token, userId);

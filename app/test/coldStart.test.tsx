@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import { App } from '../App';
 import { userStorage } from '../device/userStorage';
 import { signOut } from '../stores/session';
@@ -35,6 +36,7 @@ test('with no connection, the whole app starts on the schedule, the menu and the
     await userStorage('me', 'reads').write(key, { data, fetchedAt: Date.now() - 7_200_000 });
   await userStorage('me', 'choices').write('wedding', 'w');
 
+  expect(Notifications.setNotificationHandler).toHaveBeenCalled();
   render(<App />);
   await screen.findByText('Offline');
   fireEvent.press(screen.getByText('Dining'));
@@ -47,4 +49,5 @@ test('with no connection, the whole app starts on the schedule, the menu and the
 
   await act(signOut);
   expect(await screen.findByText('Register')).toBeOnTheScreen();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { fullName, isActive, tableName, type Reservation } from '@wedding/contract';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout, space } from '../../assets/styles/layout';
 import { useAppTheme } from '../../assets/styles/theme';
@@ -35,6 +35,8 @@ export const RequestCard = memo(function RequestCard({
 }: Props) {
   const { colors } = useAppTheme();
   const { status, partySize, eventName, preferenceNote, guest } = request;
+  // One least width for every label, so that large text wraps the row alike in every status.
+  const half = { flexGrow: 1, minWidth: 88 * useWindowDimensions().fontScale };
   const name = guestName(request);
   const seated = status === 'confirmed';
   const wishes = [t('dining.party', { count: partySize })];
@@ -63,7 +65,7 @@ export const RequestCard = memo(function RequestCard({
           {fitsNowhere ? t('dashboard.fitsNowhere') : outcomeOf(request)}
         </Muted>
       </View>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <RoundButton
           icon="history"
           name={t('history.of', { name })}
@@ -75,14 +77,14 @@ export const RequestCard = memo(function RequestCard({
           label={t(seated ? 'dashboard.unseat' : 'dashboard.reject')}
           disabled={!online || !isActive(status)}
           onPress={() => onAction('reject', request)}
-          style={layout.fill}
+          style={half}
         />
         <AppButton
           look={seated ? 'tonal' : 'yes'}
           label={t(seated ? 'dashboard.move' : 'dashboard.accept')}
           disabled={!online || !isActive(status)}
           onPress={() => onAction('seat', request)}
-          style={layout.fill}
+          style={half}
         />
       </View>
     </Panel>

@@ -38,6 +38,9 @@ export function OwnReservations() {
   const taking = events?.filter((event) => takesRequests(event, now));
   const [first, ...others] = taking?.filter(({ id }) => !held.has(id)) ?? [];
 
+  // The cancel dialog must name the table if one is given while it is open.
+  const latest = (shown: Reservation) => own.data?.find(({ id }) => id === shown.id) ?? shown;
+
   function occasionOf({ eventId }: Reservation) {
     const event = events?.find(({ id }) => id === eventId);
     return event && `${formatDateTime(event.localStart)} · ${event.venueName}`;
@@ -79,7 +82,9 @@ export function OwnReservations() {
         }
       />
       {dialog?.kind === 'new' ? <NewRequestDialog events={dialog.events} onClose={close} /> : null}
-      {dialog?.kind === 'cancel' ? <CancelDialog reservation={dialog.reservation} onClose={close} /> : null}
+      {dialog?.kind === 'cancel' ? (
+        <CancelDialog reservation={latest(dialog.reservation)} onClose={close} />
+      ) : null}
       {dialog?.kind === 'history' ? <HistoryDialog reservation={dialog.reservation} onClose={close} /> : null}
     </>
   );

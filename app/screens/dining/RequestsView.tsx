@@ -39,14 +39,16 @@ export function RequestsView({
 }: ViewProps & { onAllEvents(): void }) {
   const online = useOnline();
   const { colors } = useAppTheme();
-  const [status, setStatus] = useState<Status | undefined>('pending');
+  const [chosen, setStatus] = useState<Status | 'all'>();
   const [query, setQuery] = useState('');
+  // Whoever is searched for at the door is usually seated already.
+  const status = chosen ?? (query.trim() ? 'all' : 'pending');
 
   const matches = useMemo(() => {
     const isWanted = personMatcher(query);
     return (request: Reservation) =>
       (!eventId || request.eventId === eventId) &&
-      (!status || request.status === status) &&
+      (status === 'all' || request.status === status) &&
       (!request.guest || isWanted(request.guest));
   }, [eventId, status, query]);
   const { rows, lingering, tidy } = useSteadyRows(seating.requests, matches);
@@ -63,7 +65,7 @@ export function RequestsView({
           value={status}
           onChange={setStatus}
           options={[
-            { value: undefined, label: t('dashboard.allStatuses') },
+            { value: 'all' as const, label: t('dashboard.allStatuses') },
             ...statuses.map((value) => ({ value, label: t(`status.${value}`) })),
           ]}
         />
@@ -83,7 +85,7 @@ export function RequestsView({
   );
 
   function showEverything() {
-    setStatus(undefined);
+    setStatus('all');
     onAllEvents();
   }
 
@@ -92,7 +94,7 @@ export function RequestsView({
       <EmptyState drawing={LaidTable} title={t('dashboard.empty')} hint={t('dashboard.emptyHint')} />
     ) : (
       <EmptyState drawing={LaidTable} title={t('dashboard.noMatches')} hint={t('dashboard.noMatchesHint')}>
-        {status || eventId ? (
+        {status !== 'all' || eventId ? (
           <AppButton look="tonal" label={t('dashboard.showAll')} onPress={showEverything} />
         ) : null}
       </EmptyState>

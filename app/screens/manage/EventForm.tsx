@@ -70,7 +70,8 @@ export default function EventForm({ event }: { event?: WeddingEvent }) {
             onChange={(start) => {
               // Most events end on the day that they start.
               const end = getValues('localEnd');
-              if (!end.date) setValue('localEnd', { ...end, date: start.date });
+              if (!end.date || end.date === field.value.date)
+                setValue('localEnd', { ...end, date: start.date });
               field.onChange(start);
             }}
           />

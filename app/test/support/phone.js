@@ -33,6 +33,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
   requestPermissionsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(async () => undefined),
   scheduleNotificationAsync: jest.fn(),
 }));
 jest.mock('expo-image-picker', () => ({
