@@ -1,5 +1,4 @@
 import Account from '@mdi/svg/svg/account.svg';
-import AccountGroup from '@mdi/svg/svg/account-group.svg';
 import AccountRemoveOutline from '@mdi/svg/svg/account-remove-outline.svg';
 import AlertCircleOutline from '@mdi/svg/svg/alert-circle-outline.svg';
 import AlertOutline from '@mdi/svg/svg/alert-outline.svg';
@@ -22,7 +21,6 @@ import CloudOffOutline from '@mdi/svg/svg/cloud-off-outline.svg';
 import Cog from '@mdi/svg/svg/cog.svg';
 import ContentCopy from '@mdi/svg/svg/content-copy.svg';
 import DeleteOutline from '@mdi/svg/svg/delete-outline.svg';
-import Directions from '@mdi/svg/svg/directions.svg';
 import Download from '@mdi/svg/svg/download.svg';
 import Eye from '@mdi/svg/svg/eye.svg';
 import EyeOff from '@mdi/svg/svg/eye-off.svg';
@@ -32,14 +30,12 @@ import History from '@mdi/svg/svg/history.svg';
 import ImageMultiple from '@mdi/svg/svg/image-multiple.svg';
 import ImageOutline from '@mdi/svg/svg/image-outline.svg';
 import ImagePlus from '@mdi/svg/svg/image-plus.svg';
-import KeyboardOutline from '@mdi/svg/svg/keyboard-outline.svg';
 import Leaf from '@mdi/svg/svg/leaf.svg';
 import Logout from '@mdi/svg/svg/logout.svg';
 import Magnify from '@mdi/svg/svg/magnify.svg';
 import MapMarker from '@mdi/svg/svg/map-marker.svg';
 import Minus from '@mdi/svg/svg/minus.svg';
 import Pencil from '@mdi/svg/svg/pencil.svg';
-import PencilOutline from '@mdi/svg/svg/pencil-outline.svg';
 import Phone from '@mdi/svg/svg/phone.svg';
 import Plus from '@mdi/svg/svg/plus.svg';
 import RadioboxBlank from '@mdi/svg/svg/radiobox-blank.svg';
@@ -48,14 +44,12 @@ import Refresh from '@mdi/svg/svg/refresh.svg';
 import ShareVariant from '@mdi/svg/svg/share-variant.svg';
 import SilverwareForkKnife from '@mdi/svg/svg/silverware-fork-knife.svg';
 import SwapHorizontal from '@mdi/svg/svg/swap-horizontal.svg';
-import TableFurniture from '@mdi/svg/svg/table-furniture.svg';
 import ToggleSwitch from '@mdi/svg/svg/toggle-switch.svg';
 import ToggleSwitchOffOutline from '@mdi/svg/svg/toggle-switch-off-outline.svg';
 
 /** MaterialCommunityIcons under their own names, one by one: the whole font weighs 592 KB. */
 export const icons = {
   account: Account,
-  'account-group': AccountGroup,
   'account-remove-outline': AccountRemoveOutline,
   'alert-circle-outline': AlertCircleOutline,
   'alert-outline': AlertOutline,
@@ -78,7 +72,6 @@ export const icons = {
   cog: Cog,
   'content-copy': ContentCopy,
   'delete-outline': DeleteOutline,
-  directions: Directions,
   download: Download,
   eye: Eye,
   'eye-off': EyeOff,
@@ -88,14 +81,12 @@ export const icons = {
   'image-multiple': ImageMultiple,
   'image-outline': ImageOutline,
   'image-plus': ImagePlus,
-  'keyboard-outline': KeyboardOutline,
   leaf: Leaf,
   logout: Logout,
   magnify: Magnify,
   'map-marker': MapMarker,
   minus: Minus,
   pencil: Pencil,
-  'pencil-outline': PencilOutline,
   phone: Phone,
   plus: Plus,
   'radiobox-blank': RadioboxBlank,
@@ -104,7 +95,6 @@ export const icons = {
   'share-variant': ShareVariant,
   'silverware-fork-knife': SilverwareForkKnife,
   'swap-horizontal': SwapHorizontal,
-  'table-furniture': TableFurniture,
   'toggle-switch': ToggleSwitch,
   'toggle-switch-off-outline': ToggleSwitchOffOutline,
 };

@@ -3,14 +3,14 @@ import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps
 import { t } from '../i18n';
 import type { Point } from '../rules/coordinates';
 
-export interface PinMapProps {
+interface Props {
   pin: Point | undefined;
   onDrop(pin: Point): void;
 }
 
 const streetLevel = { latitudeDelta: 0.01, longitudeDelta: 0.01 };
 
-export function PinMap({ pin, onDrop }: PinMapProps) {
+export function PinMap({ pin, onDrop }: Props) {
   const map = useRef<MapView>(null);
   const [latitude, longitude] = [pin?.lat, pin?.lon];
   useEffect(() => {

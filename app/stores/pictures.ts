@@ -1,6 +1,7 @@
+import { signatureBytes } from '@wedding/contract';
 import type { Picked } from '../device/picker';
 import { firstBytes } from '../device/pictureFiles';
-import { problemWith, signatureBytes } from '../rules/pictures';
+import { problemWith } from '../rules/pictures';
 
 export { guardedAddressOf } from '../api/client';
 

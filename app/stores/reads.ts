@@ -62,7 +62,7 @@ export function useRead<Data>(read: Read<Data>, keepFresh = true): ReadState<Dat
 export const useFetchedAt = (read: Read<unknown>) =>
   useCache((entries) => entries[read.source.key]?.fetchedAt);
 
-export const upsert = <Item extends { id: string }>(items: Item[], item: Item) =>
+const upsert = <Item extends { id: string }>(items: Item[], item: Item) =>
   items.some(({ id }) => id === item.id)
     ? items.map((old) => (old.id === item.id ? item : old))
     : [...items, item];

@@ -43,3 +43,19 @@ export function selfieFault(faces: Size[], picture: Size): SelfieFault | undefin
   const share = (face.width * face.height) / (picture.width * picture.height);
   return share < limits.selfieFaceShare ? 'too_far' : undefined;
 }
+
+/** How much of a file shows its kind. */
+export const signatureBytes = 12;
+
+const signatures = { jpeg: /^\xff\xd8\xff/, png: /^\x89PNG/, heic: /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s };
+
+/** By content, never by name or stated type. Any other kind is refused. */
+export function pictureKind(file: Uint8Array) {
+  const start = String.fromCharCode(...file.subarray(0, signatureBytes));
+  return Object.entries(signatures).find(([, signature]) => signature.test(start))?.[0];
+}
+
+/** EXIF's time of taking in ISO 8601, with an offset only if the camera wrote one. */
+export const exifTime = (written: string | undefined, offset = '') =>
+  written &&
+  written.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + (/^[+-]\d\d:\d\d$/.test(offset) ? offset : '');

@@ -1,21 +1,14 @@
-import { limits, storedSize } from '@wedding/contract';
+import { limits, pictureKind, storedSize } from '@wedding/contract';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/refusal';
 import { fromPixels, toPixels, type Pixels } from './pixels';
 
 const thumbnailSide = 400;
 
-const signatures = {
-  jpeg: /^\xff\xd8\xff/,
-  png: /^\x89PNG/,
-  heic: /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s,
-};
-
-/** By content alone, and before any decoder sees the file. */
+/** Before any decoder sees the file. */
 function kindOf(file: Buffer) {
   if (file.length === 0) throw new Refusal('wrong_type', { message: 'This file is empty.' });
-  const start = file.toString('latin1', 0, 12);
-  const [kind] = Object.entries(signatures).find(([, signature]) => signature.test(start)) ?? [];
+  const kind = pictureKind(file);
   if (!kind) throw new Refusal('wrong_type', { message: 'Only JPEG, PNG and HEIC pictures are accepted.' });
   return kind;
 }
