@@ -52,6 +52,8 @@ export async function buildApp({ database, settings, webRoot }: Parts) {
     logger: { level: settings.LOG_LEVEL },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
+    // Enough for 15 MB on a very slow line. Without it, a stalled upload holds its connection for good.
+    requestTimeout: 30 * 60_000,
     bodyLimit: limits.jsonBytes,
     frameworkErrors: answerErrors(database),
   });

@@ -5,7 +5,7 @@ export interface Box {
   height: number;
 }
 
-export const areaOf = ({ width, height }: Box) => width * height;
+const areaOf = ({ width, height }: Box) => width * height;
 
 function sharedArea(a: Box, b: Box) {
   const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);

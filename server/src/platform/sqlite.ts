@@ -46,6 +46,8 @@ export async function openSqlite(path: string): Promise<Database> {
   // A longer log (16 MB) means that a page which many writes touch is copied back less often.
   file.pragma('wal_autocheckpoint = 4000');
   file.pragma('foreign_keys = ON');
+  // Otherwise a deleted number or face stays readable in the file's free pages.
+  file.pragma('secure_delete = ON');
   // What a savepoint would undo is never needed after a crash.
   file.pragma('temp_store = MEMORY');
 

@@ -50,7 +50,18 @@ test.each(['fast', 'immediate'] as const)(
 
     await cluster.start();
     expect(await before.closeCode).toBe(liveCloseCodes.tryAgain);
-    const after = await listen(server.origin, guest);
+    // A socket that opens before the server is listening again is closed, as any client must expect.
+    let after: Awaited<ReturnType<typeof openLive>>;
+    do {
+      after = await openLive(server.origin, { token: guest.token, signals: true });
+      const { socket, heard } = after;
+      await expect
+        .poll(async () => {
+          await world.manager.patch(`${world.eventPath}/tables/${table.id}`, { seats: 6 });
+          return socket.readyState !== socket.OPEN || heard.some(({ signal }) => signal === 'changed');
+        })
+        .toBe(true);
+    } while (after.socket.readyState !== after.socket.OPEN);
     await must(world.accept(asked, table));
     await after.hears({ kind: 'confirmed' });
     expect(await noticesOf(guest)).toHaveLength(1);
