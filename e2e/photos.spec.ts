@@ -239,6 +239,8 @@ test('the queue survives a lost answer, going offline and a reload, but not sign
   await upload(page, [last!]);
   await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Photos that have not been uploaded yet are discarded.');
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Register')).toBeVisible();
   await openPhotos(page, guest);
   await expect(tiles(page)).toHaveCount(3);
