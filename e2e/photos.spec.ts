@@ -237,9 +237,12 @@ test('the queue survives a lost answer, going offline and a reload, but not sign
     route.request().method() === 'POST' ? route.abort() : route.continue(),
   );
   await upload(page, [last!]);
+  await expect(waiting).toHaveCount(1);
   await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('Photos that have not been uploaded yet are discarded.');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Photos that have not been uploaded yet are discarded.',
+  );
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Register')).toBeVisible();
   await openPhotos(page, guest);
