@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -135,4 +135,17 @@ test('a stop signal finishes the request in flight', async () => {
   inFlight.end(JSON.stringify({ phone, password }));
   const [answer] = await once(inFlight, 'response');
   expect([answer.resume().statusCode, await exitCode]).toEqual([200, 0]);
+});
+
+test('under npm, the server stops with the shell that was signalled', async () => {
+  const env = { ...(await freshStorage()), PORT: '0', npm_lifecycle_event: 'start' };
+  const main = join(inject('bundles'), 'main.js');
+  const shell = spawn('/bin/sh', ['-c', `"${process.execPath}" "${main}"; exit`], { env });
+  let output = '';
+  shell.stdout.on('data', (text) => (output += text));
+  await expect.poll(() => output).toContain('is running');
+
+  shell.kill();
+  // The server holds the other end of the pipe until it exits.
+  await expect.poll(() => shell.stdout.readableEnded).toBe(true);
 });

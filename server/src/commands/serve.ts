@@ -21,6 +21,15 @@ function printAddresses({ address, port }: AddressInfo) {
   }
 }
 
+const stopAsked = () =>
+  new Promise<unknown>((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+    // npm passes a signal on to its shell alone, and Debian's shell then dies and leaves us running.
+    const parent = process.ppid;
+    if (process.env.npm_lifecycle_event)
+      setInterval(() => process.ppid !== parent && resolve(parent), 200).unref();
+  });
+
 async function stop(app: FastifyInstance, database: Database) {
   // Node closes only the connections that are idle at this instant, and would wait on the others for good.
   setInterval(() => app.server.closeIdleConnections(), 50).unref();
@@ -44,7 +53,6 @@ export async function serve(database: Database, settings: Settings) {
     explainFailure(`Cannot listen on ${host}:${port}`)(error);
   });
 
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop(app, database)));
+  void stopAsked().then(() => stop(app, database));
   printAddresses(app.server.address() as AddressInfo);
 }

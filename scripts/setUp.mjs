@@ -1,4 +1,4 @@
-// Plain JavaScript with no imports from npm, because it runs before anything is installed.
+// Installs and builds what is missing or stale. Plain JavaScript, because it runs before anything is installed.
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
@@ -13,5 +13,8 @@ if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json'
     stdio: 'inherit',
     env: { JOBS: 'max', ...process.env },
   });
-  process.exit(status ?? 1);
+  if (status !== 0) process.exit(status ?? 1);
 }
+
+const { tsImport } = await import('tsx/esm/api');
+await tsImport('./build.ts', import.meta.url);
