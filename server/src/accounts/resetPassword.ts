@@ -1,16 +1,13 @@
-import { randomInt } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { fullName, toE164 } from '@wedding/contract';
 import type { Database } from '../platform/database';
 import { OperatorError } from '../platform/operatorError';
+import { randomText } from '../platform/randomText';
 import { forgiveMisses } from './guesses';
 import { endSessions } from './sessions';
 
-const pick = (alphabet: string, length: number) =>
-  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
-
 /** Easy to read out over the phone: no capitals, and none of l, o, 0 and 1. */
-const newPassword = () => `${pick('abcdefghijkmnpqrstuvwxyz', 8)}${pick('23456789', 4)}`;
+const newPassword = () => `${randomText('abcdefghijkmnpqrstuvwxyz', 8)}${randomText('23456789', 4)}`;
 
 export async function resetPassword(database: Database, typedPhone: string) {
   const phone = toE164(typedPhone);

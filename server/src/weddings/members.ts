@@ -31,7 +31,7 @@ async function requireAnotherManager({ db, wedding }: WeddingChange, userId: str
   throw new Refusal('last_manager', { message });
 }
 
-function announceMembership(change: WeddingChange, userId: string) {
+export function announceMembership(change: WeddingChange, userId: string) {
   announceChange(change, 'members', 'managers');
   change.announce({ type: 'userChanged', userId, topic: 'weddings' });
 }

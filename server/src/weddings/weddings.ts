@@ -1,16 +1,16 @@
-import { randomInt } from 'node:crypto';
 import { joinCodeAlphabet, limits, type NewWedding, type Role, type Wedding } from '@wedding/contract';
 import { checkNotPaused, countMiss } from '../accounts/guesses';
 import { changeAccount } from '../accounts/lock';
 import { queueRematch } from '../photos/matching/rematch';
 import type { Database, Queries } from '../platform/database';
+import { randomText } from '../platform/randomText';
 import { invalidField, refuseAbove, Refusal } from '../platform/refusal';
 import type { Schema } from '../platform/schema';
 import { newId, now } from '../platform/stamps';
 import { isTimezone } from '../platform/wallClock';
 import { findMembership, type Actor } from './access';
 import { announceChange, changeWedding, lockWedding } from './lock';
-import { countMembers } from './members';
+import { announceMembership, countMembers } from './members';
 
 const toWedding = ({ id, title, timezone, joinCode }: Schema['weddings'], role: Role): Wedding => ({
   id,
@@ -24,8 +24,7 @@ const findByCode = (db: Queries, code: string) =>
   db.selectFrom('weddings').select('id').where('joinCode', '=', code).executeTakeFirst();
 
 async function unusedJoinCode(db: Queries): Promise<string> {
-  const character = () => joinCodeAlphabet[randomInt(joinCodeAlphabet.length)];
-  const code = Array.from({ length: limits.joinCodeLength }, character).join('');
+  const code = randomText(joinCodeAlphabet, limits.joinCodeLength);
   return (await findByCode(db, code)) ? unusedJoinCode(db) : code;
 }
 
@@ -102,8 +101,7 @@ export async function joinWedding(database: Database, userId: string, code: stri
       .values({ ...newcomer, role: 'guest', joinedAt: change.at })
       .execute();
     await queueRematch(change, userId);
-    announceChange(change, 'members', 'managers');
-    change.announce({ type: 'userChanged', userId, topic: 'weddings' });
+    announceMembership(change, userId);
     return toWedding(change.wedding, 'guest');
   });
 }
